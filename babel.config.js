@@ -1,4 +1,10 @@
+const paperMappingsPath = require.resolve('./scripts/release/paperMappings');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  env: {production: {plugins: ['react-native-paper/babel']}},
+  env: {
+    production: {
+      plugins: [['react-native-paper/babel', {mappings: paperMappingsPath}]],
+    },
+  },
 };
