@@ -63,7 +63,7 @@ module.exports = [
     languageOptions: {globals: {...globals.node, ...globals.jest}},
   },
   {
-    files: ['dev/**', 'scripts/screenshots/**', 'test/browser/**'],
+    files: ['dev/**/*.js', 'scripts/screenshots/*.mjs', 'test/browser/**'],
     languageOptions: {globals: globals.browser},
   },
   restrictImports(['index.js', 'src/platform/**'], [DEV_IMPORTS]),

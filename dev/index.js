@@ -4,7 +4,8 @@ import {name as appName} from '../app.json';
 import {App} from '../src/App';
 import {createDeviceServices} from '../src/platform/createDeviceServices';
 import {createFakeBilling} from './fakes/billing';
-import {createFakeCloud, createFakeSyncTransport} from './fakes/syncTransport';
+import {createFakeCloud} from './fakes/cloud';
+import {createFakeSyncTransport} from './fakes/syncTransport';
 
 const deviceServices = createDeviceServices();
 const {clock} = deviceServices;

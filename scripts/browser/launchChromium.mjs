@@ -1,0 +1,9 @@
+import {chromium} from 'playwright-core';
+import which from 'which';
+
+/** Launches the Chromium on PATH, or the one that CHROMIUM_PATH names. */
+export async function launchChromium() {
+  return chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
+  });
+}

@@ -1,0 +1,78 @@
+import {createContext, use} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Dropdown} from 'react-native-paper-dropdown';
+import {useField} from '../../hooks/useForm';
+import {RADIUS} from '../../theme/tokens';
+import {MenuItem} from '../layout/HeaderMenu';
+import {Touchable} from '../layout/Touchable';
+import {ChoiceFace, FieldMessage} from './FieldFrame';
+
+// Dropdown passes its touchable no accessibility props, so the name comes by context.
+const AccessibleNameContext = createContext(null);
+
+function DropdownTouchable(props) {
+  return <Touchable aria-label={use(AccessibleNameContext)} {...props} />;
+}
+
+function DropdownInput({label, selectedLabel, disabled, error}) {
+  return (
+    <ChoiceFace
+      label={label}
+      text={selectedLabel}
+      isDisabled={disabled}
+      hasError={error}
+    />
+  );
+}
+
+function DropdownItem({option, value, onSelect, toggleMenu}) {
+  return (
+    <MenuItem
+      label={option.label}
+      isSelected={option.value === value}
+      onPress={() => {
+        onSelect(option.value);
+        toggleMenu();
+      }}
+    />
+  );
+}
+
+export function DropdownField({
+  name,
+  label,
+  options,
+  hasMessage = true,
+  onChange,
+}) {
+  const field = useField(name);
+  const selectedLabel = options.find(
+    option => option.value === field.value,
+  ).label;
+  return (
+    <View ref={field.containerRef} collapsable={false}>
+      <AccessibleNameContext value={`${label}: ${selectedLabel}`}>
+        <Dropdown
+          hideMenuHeader
+          label={label}
+          options={options}
+          value={field.value}
+          error={Boolean(field.error)}
+          disabled={field.isDisabled || options.length === 1}
+          // The window is edge-to-edge, so the menu needs no status bar offset.
+          statusBarHeight={0}
+          menuContentStyle={styles.menu}
+          Touchable={DropdownTouchable}
+          CustomDropdownInput={DropdownInput}
+          CustomDropdownItem={DropdownItem}
+          onSelect={onChange ?? field.onChange}
+        />
+      </AccessibleNameContext>
+      {hasMessage && <FieldMessage error={field.error} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {minWidth: 104, borderRadius: RADIUS.input},
+});

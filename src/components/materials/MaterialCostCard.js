@@ -1,0 +1,68 @@
+import {StyleSheet, View} from 'react-native';
+import {describeCostPerUnit, getDisplayUnit} from '../../domain/descriptions';
+import {
+  calculateCostPerUnit,
+  convertToBaseUnit,
+  getBaseUnit,
+} from '../../domain/units';
+import {SummaryCaption, SummaryCard} from '../layout/SummaryCard';
+
+const UNIT_NAMES = {g: 'gram', oz: 'ounce', piece: 'piece'};
+const EQUIVALENT_UNITS = ['kg', 'lb'];
+
+function describeWorking(material, storedMaterial, formatter) {
+  const baseUnit = getBaseUnit(material.unit);
+  const quantity = formatter.formatExactQuantity(
+    convertToBaseUnit(material.packageQty, material.unit),
+    baseUnit,
+  );
+  const working = `${formatter.formatExactMoney(material.packagePrice)} ÷ ${quantity}`;
+  if (!storedMaterial || getBaseUnit(storedMaterial.unit) !== baseUnit) {
+    return working;
+  }
+  const {cost: previousCost} = describeCostPerUnit(storedMaterial, formatter);
+  return previousCost === describeCostPerUnit(material, formatter).cost
+    ? working
+    : `${working} · was ${previousCost}`;
+}
+
+/** The live cost of `material`, whose price and quantity are undefined while invalid. */
+export function MaterialCostCard({
+  material,
+  storedMaterial,
+  isCostable,
+  formatter,
+}) {
+  const label = `Cost per ${UNIT_NAMES[getDisplayUnit(material, formatter)]}`;
+  if (!isCostable) {
+    return (
+      <SummaryCard label={label} value="–">
+        <SummaryCaption>Enter the package price and quantity.</SummaryCaption>
+      </SummaryCard>
+    );
+  }
+  const equivalents = material.unit !== 'piece' && (
+    <View style={styles.equivalents}>
+      {EQUIVALENT_UNITS.map(unit => (
+        <SummaryCaption key={unit}>
+          {formatter.formatMoney(calculateCostPerUnit(material, unit))} per{' '}
+          {unit}
+        </SummaryCaption>
+      ))}
+    </View>
+  );
+  return (
+    <SummaryCard
+      label={label}
+      value={describeCostPerUnit(material, formatter).cost}
+      aside={equivalents}>
+      <SummaryCaption>
+        {describeWorking(material, storedMaterial, formatter)}
+      </SummaryCaption>
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  equivalents: {alignItems: 'flex-end', marginLeft: 'auto', paddingBottom: 4},
+});

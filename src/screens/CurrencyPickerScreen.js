@@ -1,0 +1,73 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Notice} from '../components/feedback/Notice';
+import {NoResultsState} from '../components/feedback/states';
+import {ListRow} from '../components/layout/ListRow';
+import {GroupedList} from '../components/layout/lists';
+import {StackScreen} from '../components/layout/Screen';
+import {SearchBar} from '../components/layout/SearchBar';
+import {listCurrencies} from '../domain/currencies';
+import {filterByQuery} from '../domain/text';
+import {useAction} from '../hooks/useAction';
+import {useCloseWithResult} from '../navigation/screenResults';
+import {selectCurrency} from '../store/sessionSlice';
+import {SPACING} from '../theme/tokens';
+
+export function CurrencyPickerScreen() {
+  const selectedCode = useSelector(selectCurrency);
+  const chooseSetting = useAction(
+    'chooseSetting',
+    'Couldn’t change the currency. Try again.',
+  );
+  const closePicker = useCloseWithResult();
+  const [currencies] = useState(() => listCurrencies(selectedCode));
+  const [query, setQuery] = useState('');
+  const matches = filterByQuery(currencies, query);
+
+  async function chooseCurrency(value) {
+    if ((await chooseSetting({name: 'currency', value})) !== undefined) {
+      closePicker();
+    }
+  }
+
+  return (
+    <StackScreen title="Currency">
+      <SearchBar
+        placeholder="Search code, name or country"
+        value={query}
+        onChange={setQuery}
+      />
+      {matches.length === 0 ? (
+        <NoResultsState
+          message="Try the three-letter code, like EUR."
+          action={{label: 'Show all currencies', onPress: () => setQuery('')}}
+        />
+      ) : (
+        <GroupedList
+          groups={[{records: matches}]}
+          ListHeaderComponent={
+            <View style={styles.notice}>
+              <Notice message="Changing the currency relabels your amounts and converts nothing. Saved batches keep theirs." />
+            </View>
+          }
+          renderRecord={({id, name}) => (
+            <ListRow
+              role="radio"
+              aria-checked={id === selectedCode}
+              title={id}
+              titleColor={id === selectedCode ? 'accentText' : 'text'}
+              subtitle={name}
+              trailingIcon={id === selectedCode ? 'check' : undefined}
+              onPress={() => chooseCurrency(id)}
+            />
+          )}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {marginBottom: SPACING.gap},
+});
