@@ -63,7 +63,12 @@ module.exports = [
     languageOptions: {globals: {...globals.node, ...globals.jest}},
   },
   {
-    files: ['dev/**/*.js', 'scripts/screenshots/*.mjs', 'test/browser/**'],
+    files: [
+      'benchmark/page/*.js',
+      'dev/**/*.js',
+      'scripts/screenshots/*.mjs',
+      'test/browser/**',
+    ],
     languageOptions: {globals: globals.browser},
   },
   restrictImports(['index.js', 'src/platform/**'], [DEV_IMPORTS]),

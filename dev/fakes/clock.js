@@ -1,12 +1,23 @@
 import {createEmitter} from './emitter';
 
-/** A clock that runs at normal speed, `state.offsetMs` ahead of the system's. */
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/**
+ * A clock that is `state.offsetMs` ahead of the system's. No two readings are
+ * equal, so records that a script creates keep their order, as a maker's do.
+ */
 export function createFakeClock(state = {}) {
   const {emit, subscribe} = createEmitter();
-  const now = () => new Date(Date.now() + (state.offsetMs ?? 0));
+  let lastTime = -Infinity;
+
+  function now() {
+    lastTime = Math.max(lastTime + 1, Date.now() + (state.offsetMs ?? 0));
+    return new Date(lastTime);
+  }
 
   function setTime(date) {
     state.offsetMs = date.getTime() - Date.now();
+    lastTime = -Infinity;
     emit();
   }
 
@@ -15,6 +26,6 @@ export function createFakeClock(state = {}) {
     subscribe,
     setTime,
     advanceDays: dayCount =>
-      setTime(new Date(now().getTime() + dayCount * 24 * 60 * 60 * 1000)),
+      setTime(new Date(now().getTime() + dayCount * DAY_MS)),
   };
 }

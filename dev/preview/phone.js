@@ -1,7 +1,10 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../../src/App';
 import {createPreviewDevice} from './previewDevice';
+import {cancelClicksAfterDrag} from './touchEmulation';
 import './phone.css';
+
+cancelClicksAfterDrag();
 
 const device = await createPreviewDevice();
 

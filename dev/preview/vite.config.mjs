@@ -17,6 +17,13 @@ const jsxInJsPlugin = {
   },
 };
 
+// react-native-paper-dropdown imports type names at runtime, and some libraries ship JSX.
+export const DEPENDENCY_OPTIONS = {
+  shimMissingExports: true,
+  resolve: {extensions},
+  moduleTypes: {'.js': 'jsx'},
+};
+
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   plugins: [jsxInJsPlugin],
@@ -28,10 +35,12 @@ export default defineConfig(({mode}) => ({
   optimizeDeps: {
     include: ['react/jsx-runtime'],
     rolldownOptions: {
-      // react-native-paper-dropdown imports type names at runtime.
-      shimMissingExports: true,
-      resolve: {extensions},
-      moduleTypes: {'.js': 'jsx', '.ttf': 'dataurl', '.png': 'dataurl'},
+      ...DEPENDENCY_OPTIONS,
+      moduleTypes: {
+        ...DEPENDENCY_OPTIONS.moduleTypes,
+        '.ttf': 'dataurl',
+        '.png': 'dataurl',
+      },
     },
   },
   server: {host: '127.0.0.1', port: 5199},

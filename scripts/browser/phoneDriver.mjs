@@ -19,7 +19,17 @@ export function createPhoneDriver(root) {
     await findControl('menuitem', itemName).waitFor({state: 'hidden'});
   }
 
+  async function swipeLeft(text) {
+    const {x, y} = await findText(text).boundingBox();
+    const {mouse} = findText(text).page();
+    await mouse.move(x + 150, y);
+    await mouse.down();
+    await mouse.move(x + 30, y, {steps: 10});
+    await mouse.up();
+  }
+
   return {
+    swipeLeft,
     press,
     fill,
     findInput,

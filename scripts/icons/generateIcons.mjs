@@ -1,8 +1,7 @@
 // Renders every PNG icon of the native projects from the SVG files in assets/.
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
-import {chromium} from 'playwright-core';
-import which from 'which';
+import {launchChromium} from '../browser/launchChromium.mjs';
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -96,9 +95,7 @@ async function renderImage(page, image) {
   });
 }
 
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
-});
+const browser = await launchChromium();
 try {
   const page = await browser.newPage();
   for (const image of [...listAndroidImages(), ...listIosImages()]) {

@@ -44,14 +44,6 @@ export function createSceneDriver(page) {
     );
   }
 
-  async function swipeLeft(text) {
-    const {x, y} = await phone.findText(text).boundingBox();
-    await page.mouse.move(x + 150, y);
-    await page.mouse.down();
-    await page.mouse.move(x + 30, y, {steps: 10});
-    await page.mouse.up();
-  }
-
   async function scrollTo(text) {
     // Lets a focused field finish scrolling itself into view first.
     await page.waitForTimeout(500);
@@ -66,7 +58,6 @@ export function createSceneDriver(page) {
     prepareData,
     setPaidTier,
     setFakeState,
-    swipeLeft,
     scrollTo,
     restartApp: () => restartWith('restartApp'),
     deletePhotoFiles: () =>

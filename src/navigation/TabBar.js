@@ -7,7 +7,7 @@ import {useAppTheme} from '../theme/useAppTheme';
 
 const TAB_ICONS = {
   [ROUTES.materials]: 'cube-outline',
-  [ROUTES.recipes]: 'book-open-outline',
+  [ROUTES.recipes]: 'book-open-variant-outline',
   [ROUTES.batches]: 'candle',
   [ROUTES.settings]: 'cog-outline',
 };

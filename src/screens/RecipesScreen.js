@@ -74,7 +74,7 @@ export function RecipesScreen({navigation}) {
       )}
       {hasQueryData(query) && !hasRecipes && (
         <EmptyState
-          icon="book-open-outline"
+          icon="book-open-variant-outline"
           title="Add your first recipe"
           message="Choose a wax, a fragrance and a fill weight. Pourbook scales it to any batch and works out your price."
           action={addAction}

@@ -20,6 +20,6 @@ export function SectionHeader({title, action}) {
 }
 
 const styles = StyleSheet.create({
-  header: {minHeight: 44, paddingHorizontal: 4},
+  header: {minHeight: 44, marginTop: 4, paddingHorizontal: 4},
   title: {flexShrink: 1},
 });

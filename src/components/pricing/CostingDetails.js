@@ -68,7 +68,7 @@ export function CostingDetails({
         ))}
       </RowCard>
       <FieldMessage hint={linesCaption} />
-      <SectionHeader title="Costs and prices" action={toggleAction} />
+      <SectionHeader title="Costs and prices" />
       <RowCard>
         {figures.map(({label, value, steps}) => (
           <FormulaRow

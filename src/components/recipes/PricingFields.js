@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {isZero} from '../../domain/decimal';
 import {calculatePriceMultiple, isMarginAchievable} from '../../domain/pricing';
 import {useFormContext} from '../../hooks/useForm';
 import {useIsPaidTier, useOpenPaywall} from '../../hooks/useTier';
@@ -17,8 +18,13 @@ const LOCKED_CONTROLS = {
 };
 
 function describeMargin(marginPct, feePct, {formatNumber}) {
-  if (!marginPct || !feePct || !isMarginAchievable(marginPct, feePct)) {
-    return 'Margin is profit as a share of the price, not a markup.';
+  if (
+    !marginPct ||
+    isZero(marginPct) ||
+    !feePct ||
+    !isMarginAchievable(marginPct, feePct)
+  ) {
+    return 'Profit as a share of the price, not a markup.';
   }
   return `Price is ${formatNumber(calculatePriceMultiple(marginPct, feePct), 2)} × cost. Margin is not markup.`;
 }
