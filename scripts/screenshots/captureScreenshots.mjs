@@ -1,9 +1,11 @@
 // Usage: npm run screenshots -- [pattern]
-// Writes screenshots/<variant>/<scene>.png for each "variant/scene" that matches the pattern.
+// Writes screenshots/<variant>/<scene>.png for each "variant/scene" that matches the pattern,
+// and fails if a capture has an unnamed control, a small touch target or clipped text.
 import {availableParallelism} from 'node:os';
 import pLimit from 'p-limit';
 import {launchChromium} from '../browser/launchChromium.mjs';
 import {startPreview} from '../browser/startPreview.mjs';
+import {auditLayout} from './auditLayout.mjs';
 import {createSceneDriver} from './sceneDriver.mjs';
 import {MAIN_SCENES, STATE_SCENES} from './scenes.mjs';
 
@@ -68,6 +70,10 @@ async function captureScene({
     await page.screenshot({
       path: `screenshots/${variantName}/${sceneName}.png`,
     });
+    const problems = await page.evaluate(auditLayout);
+    if (problems.length > 0) {
+      throw new Error(problems.join('; '));
+    }
   } catch (error) {
     console.error(`${variantName}/${sceneName}: ${error.message}`);
     process.exitCode = 1;

@@ -30,7 +30,7 @@ const OUTCOME_NOTICES = {
 };
 
 /**
- * Runs one store request at a time. `onUnlocked()` follows a success, and
+ * Runs one store request at a time. The optional `onUnlocked()` follows a success, and
  * `onNotice({tone, message})` any other outcome.
  */
 export function usePurchases({onUnlocked, onNotice}) {
@@ -51,7 +51,7 @@ export function usePurchases({onUnlocked, onNotice}) {
     isBusyRef.current = false;
     setActiveRequest(null);
     if (outcome === 'purchased') {
-      onUnlocked();
+      onUnlocked?.();
     } else {
       onNotice(OUTCOME_NOTICES[outcome]);
     }

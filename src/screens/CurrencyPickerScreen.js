@@ -6,7 +6,7 @@ import {NoResultsState} from '../components/feedback/states';
 import {ListRow} from '../components/layout/ListRow';
 import {GroupedList} from '../components/layout/lists';
 import {StackScreen} from '../components/layout/Screen';
-import {SearchBar} from '../components/layout/SearchBar';
+import {Search} from '../components/layout/Search';
 import {listCurrencies} from '../domain/currencies';
 import {filterByQuery} from '../domain/text';
 import {useAction} from '../hooks/useAction';
@@ -22,8 +22,6 @@ export function CurrencyPickerScreen() {
   );
   const closePicker = useCloseWithResult();
   const [currencies] = useState(() => listCurrencies(selectedCode));
-  const [query, setQuery] = useState('');
-  const matches = filterByQuery(currencies, query);
 
   async function chooseCurrency(value) {
     if ((await chooseSetting({name: 'currency', value})) !== undefined) {
@@ -31,39 +29,45 @@ export function CurrencyPickerScreen() {
     }
   }
 
-  return (
-    <StackScreen title="Currency">
-      <SearchBar
-        placeholder="Search code, name or country"
-        value={query}
-        onChange={setQuery}
-      />
-      {matches.length === 0 ? (
+  function renderResults(query, clearQuery) {
+    const matches = filterByQuery(currencies, query);
+    if (matches.length === 0) {
+      return (
         <NoResultsState
           message="Try the three-letter code, like EUR."
-          action={{label: 'Show all currencies', onPress: () => setQuery('')}}
+          action={{label: 'Show all currencies', onPress: clearQuery}}
         />
-      ) : (
-        <GroupedList
-          groups={[{records: matches}]}
-          ListHeaderComponent={
-            <View style={styles.notice}>
-              <Notice message="Changing the currency relabels your amounts and converts nothing. Saved batches keep theirs." />
-            </View>
-          }
-          renderRecord={({id, name}) => (
-            <ListRow
-              role="radio"
-              aria-checked={id === selectedCode}
-              title={id}
-              titleColor={id === selectedCode ? 'accentText' : 'text'}
-              subtitle={name}
-              trailingIcon={id === selectedCode ? 'check' : undefined}
-              onPress={() => chooseCurrency(id)}
-            />
-          )}
-        />
-      )}
+      );
+    }
+    return (
+      <GroupedList
+        groups={[{records: matches}]}
+        ListHeaderComponent={
+          <View style={styles.notice}>
+            <Notice message="Changing the currency relabels your amounts and converts nothing. Saved batches keep theirs." />
+          </View>
+        }
+        renderRecord={({id, name}) => (
+          <ListRow
+            role="radio"
+            aria-checked={id === selectedCode}
+            title={id}
+            titleColor={id === selectedCode ? 'accentText' : 'text'}
+            subtitle={name}
+            trailingIcon={id === selectedCode ? 'check' : undefined}
+            onPress={() => chooseCurrency(id)}
+          />
+        )}
+      />
+    );
+  }
+
+  return (
+    <StackScreen title="Currency">
+      <Search
+        placeholder="Search code, name or country"
+        renderResults={renderResults}
+      />
     </StackScreen>
   );
 }

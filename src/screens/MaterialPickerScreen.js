@@ -1,10 +1,10 @@
-import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {QueryScreen} from '../components/feedback/QueryScreen';
 import {EmptyState, NoResultsState} from '../components/feedback/states';
 import {Button, TextButton} from '../components/layout/buttons';
 import {GroupedList} from '../components/layout/lists';
 import {StackScreen} from '../components/layout/Screen';
-import {SearchBar} from '../components/layout/SearchBar';
+import {Search} from '../components/layout/Search';
 import {MaterialRow} from '../components/materials/MaterialRow';
 import {ROUTES} from '../constants/routes';
 import {groupMaterials} from '../domain/materialList';
@@ -38,16 +38,45 @@ export function MaterialPickerScreen({route}) {
   const closeWithResult = useCloseWithResult();
   const openForResult = useOpenForResult();
   const {runIfUnderLimit} = useRecordLimit('material');
-  const [query, setQuery] = useState('');
 
-  function addMaterial() {
+  function addMaterial(name) {
     const params = {
-      name: query.trim(),
+      name,
       category: categories[0],
       isCategoryFixed: categories.length === 1,
     };
     runIfUnderLimit(() =>
       openForResult(ROUTES.materialForm, params, closeWithResult),
+    );
+  }
+
+  function renderResults(query) {
+    const groups = groupMaterials(
+      filterByQuery(materialsQuery.data, query),
+      categories,
+    );
+    if (groups.length === 0) {
+      return (
+        <NoResultsState
+          message="Check the spelling, or add it to your library."
+          action={{
+            label: `Add “${query.trim()}”`,
+            onPress: () => addMaterial(query.trim()),
+          }}
+        />
+      );
+    }
+    return (
+      <GroupedList
+        groups={groups}
+        renderRecord={material => (
+          <MaterialRow
+            material={material}
+            isSelected={material.id === selectedId}
+            onPress={() => closeWithResult(material)}
+          />
+        )}
+      />
     );
   }
 
@@ -60,32 +89,11 @@ export function MaterialPickerScreen({route}) {
         />
       );
     }
-    const groups = groupMaterials(filterByQuery(materials, query), categories);
     return (
-      <>
-        <SearchBar
-          placeholder="Search name or supplier"
-          value={query}
-          onChange={setQuery}
-        />
-        {groups.length === 0 ? (
-          <NoResultsState
-            message="Check the spelling, or add it as a new material."
-            action={{label: 'Show all', onPress: () => setQuery('')}}
-          />
-        ) : (
-          <GroupedList
-            groups={groups}
-            renderRecord={material => (
-              <MaterialRow
-                material={material}
-                isSelected={material.id === selectedId}
-                onPress={() => closeWithResult(material)}
-              />
-            )}
-          />
-        )}
-      </>
+      <Search
+        placeholder="Search name or supplier"
+        renderResults={renderResults}
+      />
     );
   }
 
@@ -101,13 +109,17 @@ export function MaterialPickerScreen({route}) {
             role === 'fragrance' && selectedId ? (
               <TextButton
                 label="None"
-                style={{paddingHorizontal: 10}}
+                style={styles.noneButton}
                 onPress={() => closeWithResult(null)}
               />
             ) : null
           }
           footer={
-            <Button label="New material" icon="plus" onPress={addMaterial} />
+            <Button
+              label="New material"
+              icon="plus"
+              onPress={() => addMaterial('')}
+            />
           }>
           {renderChoices(materialsQuery.data)}
         </StackScreen>
@@ -115,3 +127,7 @@ export function MaterialPickerScreen({route}) {
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  noneButton: {paddingHorizontal: 10},
+});

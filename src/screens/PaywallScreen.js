@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Notice} from '../components/feedback/Notice';
 import {useSnackbar} from '../components/feedback/SnackbarProvider';
@@ -12,6 +12,7 @@ import {PlanOption} from '../components/tier/PlanOption';
 import {ProBenefits} from '../components/tier/ProBenefits';
 import {PLANS} from '../constants/products';
 import {usePurchases} from '../hooks/usePurchases';
+import {useIsPaidTier} from '../hooks/useTier';
 import {useCloseWithResult} from '../navigation/screenResults';
 import {useGetProductsQuery} from '../store/deviceApi';
 
@@ -25,6 +26,7 @@ function getPurchaseLabel({id, displayPrice}) {
 export function PaywallScreen({route}) {
   const closeWithResult = useCloseWithResult();
   const showSnackbar = useSnackbar();
+  const isPaidTier = useIsPaidTier();
   const {
     data: products = [],
     isFetching,
@@ -35,13 +37,17 @@ export function PaywallScreen({route}) {
   const [notice, setNotice] = useState(null);
   const {activeRequest, startPurchase, startRestore} = usePurchases({
     onNotice: setNotice,
-    onUnlocked() {
-      showSnackbar('Pourbook Pro is active. Thank you!');
-      closeWithResult();
-    },
   });
   const selectedProduct =
     products.find(product => product.id === selectedId) ?? products[0];
+
+  // Follows the entitlement, so a pending purchase that is approved later closes the paywall too.
+  useEffect(() => {
+    if (isPaidTier) {
+      showSnackbar('Pourbook Pro is active. Thank you!');
+      closeWithResult();
+    }
+  }, [isPaidTier, showSnackbar, closeWithResult]);
 
   const footer = (
     <>

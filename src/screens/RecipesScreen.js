@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {
   EmptyState,
   hasQueryData,
@@ -7,7 +6,7 @@ import {
 } from '../components/feedback/states';
 import {CardList} from '../components/layout/lists';
 import {TabScreen} from '../components/layout/Screen';
-import {SearchBar} from '../components/layout/SearchBar';
+import {Search} from '../components/layout/Search';
 import {RecipeCard} from '../components/recipes/RecipeCard';
 import {FreeUsage} from '../components/tier/FreeTierNotices';
 import {ROUTES} from '../constants/routes';
@@ -18,43 +17,41 @@ import {useGetRecipesQuery} from '../store/recordsApi';
 
 function RecipeLibrary({recipeDetails, isReadOnly}) {
   const deleteRecipe = useUndoableDelete('deleteRecipe', 'restoreRecipe');
-  const [query, setQuery] = useState('');
-  const matches = filterByQuery(
-    recipeDetails,
-    query,
-    detail => detail.recipe.searchKey,
-  );
-  return (
-    <>
-      <SearchBar
-        placeholder="Search recipes"
-        value={query}
-        onChange={setQuery}
-      />
-      {matches.length === 0 ? (
+
+  function renderResults(query, clearQuery) {
+    const matches = filterByQuery(
+      recipeDetails,
+      query,
+      detail => detail.recipe.searchKey,
+    );
+    if (matches.length === 0) {
+      return (
         <NoResultsState
           message="No recipe has that name."
-          action={{label: 'Show all recipes', onPress: () => setQuery('')}}
+          action={{label: 'Show all recipes', onPress: clearQuery}}
         />
-      ) : (
-        <CardList
-          data={matches}
-          initialNumToRender={7}
-          keyExtractor={detail => detail.recipe.id}
-          ListHeaderComponent={
-            <FreeUsage type="recipe" recordCount={recipeDetails.length} />
-          }
-          renderItem={({item}) => (
-            <RecipeCard
-              recipeDetail={item}
-              isReadOnly={isReadOnly(item.recipe.id)}
-              onDelete={deleteRecipe}
-            />
-          )}
-        />
-      )}
-    </>
-  );
+      );
+    }
+    return (
+      <CardList
+        data={matches}
+        initialNumToRender={7}
+        keyExtractor={detail => detail.recipe.id}
+        ListHeaderComponent={
+          <FreeUsage type="recipe" recordCount={recipeDetails.length} />
+        }
+        renderItem={({item}) => (
+          <RecipeCard
+            recipeDetail={item}
+            isReadOnly={isReadOnly(item.recipe.id)}
+            onDelete={deleteRecipe}
+          />
+        )}
+      />
+    );
+  }
+
+  return <Search placeholder="Search recipes" renderResults={renderResults} />;
 }
 
 export function RecipesScreen({navigation}) {

@@ -21,21 +21,30 @@ export function createMaterialService({
     });
   }
 
+  async function assertNoUsageConflict(material, changes) {
+    const recipeDetails = await selectRecipesUsingMaterial(
+      database,
+      material.id,
+    );
+    const conflict = findUsageConflict(
+      material,
+      {...material, ...changes},
+      recipeDetails,
+    );
+    if (conflict) {
+      throw new AppError(
+        'materialInUse',
+        `Recipes depend on material.${conflict.field}`,
+        conflict,
+      );
+    }
+  }
+
   function updateMaterial({id, changes}) {
     return writer.updateRecord('material', id, async material => {
       await guards.assertCanUpdate('material', material, changes);
-      const recipeDetails = await selectRecipesUsingMaterial(database, id);
-      const conflict = findUsageConflict(
-        material,
-        {...material, ...changes},
-        recipeDetails,
-      );
-      if (conflict) {
-        throw new AppError(
-          'materialInUse',
-          `Recipes depend on material.${conflict.field}`,
-          conflict,
-        );
+      if (changes.category || changes.unit) {
+        await assertNoUsageConflict(material, changes);
       }
       return changes;
     });

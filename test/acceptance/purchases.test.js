@@ -147,6 +147,15 @@ describe('paywall', () => {
     },
   );
 
+  test('a pending purchase that is approved later continues the action', async () => {
+    const {services} = await launchAtMaterialLimit({mode: 'pending'});
+    await press('Add material');
+    await press(/^Subscribe/);
+    services.billing.grantPurchase(PRODUCT_IDS.annual);
+    await returnToForeground();
+    expectScreen('New material');
+  });
+
   test('an unavailable store can be tried again', async () => {
     const {services} = await launchAtMaterialLimit({mode: 'offline'});
     await press('Add material');

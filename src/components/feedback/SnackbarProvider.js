@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {createContext, use, useCallback, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
-import {RADIUS} from '../../theme/tokens';
+import {MIN_TOUCH_SIZE, RADIUS} from '../../theme/tokens';
 
 const DURATION_MS = 8000;
 
@@ -42,7 +42,9 @@ export function SnackbarHost() {
       key={snackbar.id}
       visible
       duration={DURATION_MS}
-      action={snackbar.action}
+      action={
+        snackbar.action && {...snackbar.action, contentStyle: styles.action}
+      }
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
       onDismiss={snackbar.dismiss}>
@@ -52,6 +54,7 @@ export function SnackbarHost() {
 }
 
 const styles = StyleSheet.create({
+  action: {minHeight: MIN_TOUCH_SIZE},
   wrapper: {position: 'relative', paddingBottom: 0},
   snackbar: {
     marginHorizontal: 16,

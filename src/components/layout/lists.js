@@ -16,7 +16,7 @@ const KEYBOARD_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: 'on-drag',
 };
-const WINDOW_PROPS = {initialNumToRender: 12, windowSize: 7};
+const WINDOW_PROPS = {initialNumToRender: 12, windowSize: 5};
 
 export function ScrollContent(props) {
   return (

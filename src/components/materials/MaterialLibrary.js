@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useMemo, useState} from 'react';
+import {memo, useMemo} from 'react';
 import {CATEGORIES} from '../../constants/materials';
 import {ROUTES} from '../../constants/routes';
 import {groupMaterials, sortMaterials} from '../../domain/materialList';
@@ -8,7 +8,7 @@ import {useDeleteMaterial} from '../../hooks/useDeleteMaterial';
 import {NoResultsState} from '../feedback/states';
 import {FilterChips} from '../layout/Chips';
 import {GroupedList} from '../layout/lists';
-import {SearchBar} from '../layout/SearchBar';
+import {Search} from '../layout/Search';
 import {SwipeToDelete} from '../layout/SwipeToDelete';
 import {FreeUsage} from '../tier/FreeTierNotices';
 import {MaterialRow} from './MaterialRow';
@@ -45,35 +45,22 @@ export function MaterialLibrary({
   onCategoryChange,
 }) {
   const deleteMaterial = useDeleteMaterial();
-  const [query, setQuery] = useState('');
   const sortedMaterials = useMemo(
     () => sortMaterials(materials, sortOrder),
     [materials, sortOrder],
   );
-  const groups = groupMaterials(
-    filterByQuery(sortedMaterials, query),
-    category === 'all' ? undefined : [category],
-  );
 
-  function clearFilters() {
-    setQuery('');
-    onCategoryChange('all');
-  }
-
-  return (
-    <>
-      <SearchBar
-        placeholder="Search name or supplier"
-        value={query}
-        onChange={setQuery}
-      />
-      <FilterChips
-        label="Category"
-        options={CATEGORY_FILTERS}
-        value={category}
-        onChange={onCategoryChange}
-      />
-      {groups.length === 0 ? (
+  function renderResults(query, clearQuery) {
+    const groups = groupMaterials(
+      filterByQuery(sortedMaterials, query),
+      category === 'all' ? undefined : [category],
+    );
+    if (groups.length === 0) {
+      const clearFilters = () => {
+        clearQuery();
+        onCategoryChange('all');
+      };
+      return (
         <NoResultsState
           message={
             query.trim()
@@ -82,21 +69,38 @@ export function MaterialLibrary({
           }
           action={{label: 'Show all materials', onPress: clearFilters}}
         />
-      ) : (
-        <GroupedList
-          groups={groups}
-          ListHeaderComponent={
-            <FreeUsage type="material" recordCount={materials.length} />
-          }
-          renderRecord={material => (
-            <LibraryRow
-              material={material}
-              isReadOnly={isReadOnly(material.id)}
-              onDelete={deleteMaterial}
-            />
-          )}
+      );
+    }
+    return (
+      <GroupedList
+        key={`${category}:${sortOrder}`}
+        groups={groups}
+        ListHeaderComponent={
+          <FreeUsage type="material" recordCount={materials.length} />
+        }
+        renderRecord={material => (
+          <LibraryRow
+            material={material}
+            isReadOnly={isReadOnly(material.id)}
+            onDelete={deleteMaterial}
+          />
+        )}
+      />
+    );
+  }
+
+  return (
+    <Search
+      placeholder="Search name or supplier"
+      filters={
+        <FilterChips
+          label="Category"
+          options={CATEGORY_FILTERS}
+          value={category}
+          onChange={onCategoryChange}
         />
-      )}
-    </>
+      }
+      renderResults={renderResults}
+    />
   );
 }
