@@ -37,8 +37,8 @@ function saveAfterWrites(services, saveState) {
 }
 
 /** Returns the state of a new install that already holds the sample records. */
-async function createSampleState(SQL, {isExtreme}) {
-  const state = {};
+async function createSampleState(SQL, {isExtreme, languageTag, weightUnit}) {
+  const state = {locale: {languageTag}};
   const services = createFakeServices({
     SQL,
     state,
@@ -48,6 +48,12 @@ async function createSampleState(SQL, {isExtreme}) {
   const application = createApplication(services, () => {});
   await application.loadStoredData();
   await application.settings.updateDeviceSettings({safetyAccepted: true});
+  if (weightUnit) {
+    await application.settings.chooseSetting({
+      name: 'weightUnit',
+      value: weightUnit,
+    });
+  }
   await application.entitlement.purchaseProduct(PRODUCT_IDS.lifetime);
   await application.reminders.requestPermission();
   const {photoUri} = await application.photos.addPhoto('library');
@@ -99,7 +105,9 @@ export async function createPreviewDevice() {
     restartApp: () => saveState().then(() => restartWithState(state)),
     resetDevice: () => restartWithState({}),
     loadSampleData: async (options = {}) =>
-      restartWithState(await createSampleState(SQL, options)),
+      restartWithState(
+        await createSampleState(SQL, {...state.locale, ...options}),
+      ),
     /** Keeps what lives outside the app: the store account, the cloud and the clock. */
     reinstallApp() {
       services.billing.simulateReinstall();

@@ -37,6 +37,13 @@ const VARIANTS = {
     scenes: MAIN_SCENES,
     isExtreme: true,
   },
+  'german-ounces': {
+    ...STANDARD_PHONE,
+    colorScheme: 'light',
+    scenes: MAIN_SCENES,
+    languageTag: 'de-DE',
+    weightUnit: 'oz',
+  },
   // A browser has no system text size, so a 390-point phone is zoomed to 175% instead.
   'large-text': {
     viewport: {width: 223, height: 482},
@@ -52,7 +59,8 @@ async function captureScene({
   variantName,
   scene: [sceneName, data, runSteps],
 }) {
-  const {viewport, colorScheme, insets, isExtreme} = VARIANTS[variantName];
+  const {viewport, colorScheme, insets, isExtreme, languageTag, weightUnit} =
+    VARIANTS[variantName];
   const context = await browser.newContext({
     viewport,
     colorScheme,
@@ -64,7 +72,7 @@ async function captureScene({
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
     await page.goto(`${url}phone.html`);
     const phone = createSceneDriver(page);
-    await phone.prepareData(data, {isExtreme});
+    await phone.prepareData(data, {isExtreme, languageTag, weightUnit});
     await runSteps(phone);
     await page.waitForTimeout(TRANSITION_MS);
     await page.screenshot({

@@ -44,6 +44,18 @@ export function createSceneDriver(page) {
     );
   }
 
+  /** Makes one method of a fake throw ('fail') or never settle ('stall'). */
+  function replaceMethod(...args) {
+    return page.evaluate(([serviceName, methodName, behavior]) => {
+      window.previewDevice.services[serviceName][methodName] = () => {
+        if (behavior === 'fail') {
+          throw new Error(`Simulated failure of ${serviceName}.${methodName}`);
+        }
+        return new Promise(() => {});
+      };
+    }, args);
+  }
+
   async function scrollTo(text) {
     // Lets a focused field finish scrolling itself into view first.
     await page.waitForTimeout(500);
@@ -58,6 +70,7 @@ export function createSceneDriver(page) {
     prepareData,
     setPaidTier,
     setFakeState,
+    replaceMethod,
     scrollTo,
     restartApp: () => restartWith('restartApp'),
     deletePhotoFiles: () =>

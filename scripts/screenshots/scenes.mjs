@@ -234,6 +234,33 @@ export const STATE_SCENES = [
     'sample',
     chain(openBatch, press('Add burn test'), press('Save burn test')),
   ],
+  [
+    'export-progress',
+    'sample',
+    chain(
+      openBatch,
+      phone => phone.replaceMethod('pdfRenderer', 'renderPdf', 'stall'),
+      press('Export PDF'),
+    ),
+  ],
+  [
+    'export-failed',
+    'sample',
+    chain(
+      openBatch,
+      phone => phone.replaceMethod('pdfRenderer', 'renderPdf', 'fail'),
+      press('Export PDF'),
+    ),
+  ],
+  [
+    'render-error',
+    'sample',
+    chain(
+      phone => phone.replaceMethod('clock', 'now', 'fail'),
+      openRecipe,
+      press('Save batch'),
+    ),
+  ],
   ['insights-locked', 'free', openInsights],
   [
     'insights-empty',

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter, Platform} from 'react-native';
 import {
   advanceTime,
   chooseChip,
@@ -15,6 +16,7 @@ import {
   press,
   pressText,
   restartApp,
+  runExternally,
   swipeToDelete,
 } from '../helpers/appDriver';
 import {
@@ -25,6 +27,9 @@ import {
   listMaterialNames,
 } from '../helpers/testDevice';
 
+const KEYBOARD_EVENT = {
+  endCoordinates: {screenX: 0, screenY: 500, width: 390, height: 344},
+};
 const WAX_TEXTS = {Name: 'Soy wax', 'Package price': '45.00', Quantity: '10'};
 
 async function openNewMaterialForm(options) {
@@ -73,6 +78,18 @@ describe('material form', () => {
     await openNewMaterialForm();
     await fillFields({'Package price': '52', Quantity: '10'});
     expectText('$0.0052', '$52.00 ÷ 10,000 g', '$5.20 per kg', '$2.36 per lb');
+  });
+
+  test('repeats the cost above the keyboard while it is open', async () => {
+    await openNewMaterialForm();
+    await fillFields(WAX_TEXTS);
+    await runExternally(() =>
+      DeviceEventEmitter.emit(
+        Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow',
+        KEYBOARD_EVENT,
+      ),
+    );
+    expect(listTexts('$0.0045')).toHaveLength(2);
   });
 
   test('reads a decimal comma and shows euros on a German device', async () => {

@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {useIsCompact} from '../../hooks/useIsCompact';
 import {SPACING} from '../../theme/tokens';
 
-/** Children side by side, or stacked when the screen is narrower than `minWidth` at the text size. */
-export function Columns({minWidth, weights = [], children}) {
-  const isCompact = useIsCompact(minWidth);
+/** Children side by side, or stacked if `isStacked` or the screen is narrower than `minWidth` at the text size. */
+export function Columns({minWidth, isStacked = false, weights = [], children}) {
+  const isCompact = useIsCompact(minWidth) || isStacked;
   return (
     <View style={[styles.columns, !isCompact && styles.row]}>
       {Children.toArray(children).map((child, index) => (

@@ -6,8 +6,9 @@ import {AppIcon} from './AppIcon';
 import {AppText, Caption} from './AppText';
 import {Touchable} from './Touchable';
 
-// A longer value moves under the title, instead of squeezing it.
-const MAX_INLINE_VALUE_LENGTH = 12;
+// Past either length, the value moves under the title instead of squeezing it.
+const MAX_INLINE_VALUE_LENGTH = 11;
+const MAX_INLINE_TITLE_LENGTH = 40;
 
 export function IconTile({icon, tone}) {
   const {colors} = useAppTheme();
@@ -34,7 +35,10 @@ export function ListRow({
   ...touchableProps
 }) {
   const isCompact = useIsCompact();
-  const isStacked = isCompact || value?.length > MAX_INLINE_VALUE_LENGTH;
+  const isStacked =
+    isCompact ||
+    value?.length > MAX_INLINE_VALUE_LENGTH ||
+    title.length > MAX_INLINE_TITLE_LENGTH;
   const Container = touchableProps.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...touchableProps}>

@@ -33,7 +33,7 @@ export function TabScreen({title, actions, addAction, children}) {
   return (
     <ScreenFrame>
       <View style={styles.tabHeader}>
-        <AppText role="heading" variant="title" style={styles.fill}>
+        <AppText role="heading" variant="title" style={styles.tabTitle}>
           {title}
         </AppText>
         {actions}
@@ -107,7 +107,10 @@ export function StackScreen({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  tabTitle: {flexGrow: 1},
   tabHeader: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 56,

@@ -21,5 +21,5 @@ export function SectionHeader({title, action}) {
 
 const styles = StyleSheet.create({
   header: {minHeight: 44, marginTop: 4, paddingHorizontal: 4},
-  title: {flexShrink: 1},
+  title: {flexShrink: 1, paddingVertical: 6},
 });

@@ -7,7 +7,7 @@ import {SpacedRow} from './Columns';
 /** A headline figure, which shrinks once it is longer than `fullSizeLength`. */
 export function FigureText({
   variant = 'figure',
-  fullSizeLength = 9,
+  fullSizeLength,
   children,
   ...props
 }) {

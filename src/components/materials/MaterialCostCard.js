@@ -5,10 +5,16 @@ import {
   convertToBaseUnit,
   getBaseUnit,
 } from '../../domain/units';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {FooterFigure} from '../forms/FooterFigure';
 import {SummaryCaption, SummaryCard} from '../layout/SummaryCard';
 
 const UNIT_NAMES = {g: 'gram', oz: 'ounce', piece: 'piece'};
 const EQUIVALENT_UNITS = ['kg', 'lb'];
+
+function getCostLabel(material, formatter) {
+  return `Cost per ${UNIT_NAMES[getDisplayUnit(material, formatter)]}`;
+}
 
 function describeWorking(material, storedMaterial, formatter) {
   const baseUnit = getBaseUnit(material.unit);
@@ -33,7 +39,7 @@ export function MaterialCostCard({
   isCostable,
   formatter,
 }) {
-  const label = `Cost per ${UNIT_NAMES[getDisplayUnit(material, formatter)]}`;
+  const label = getCostLabel(material, formatter);
   if (!isCostable) {
     return (
       <SummaryCard label={label} value="–">
@@ -60,6 +66,19 @@ export function MaterialCostCard({
         {describeWorking(material, storedMaterial, formatter)}
       </SummaryCaption>
     </SummaryCard>
+  );
+}
+
+/** Repeats the cost above the keyboard, which covers the card while the maker types. */
+export function MaterialCostFooter({material, isCostable, formatter}) {
+  if (!useIsKeyboardVisible() || !isCostable) {
+    return null;
+  }
+  return (
+    <FooterFigure
+      label={getCostLabel(material, formatter)}
+      value={describeCostPerUnit(material, formatter).cost}
+    />
   );
 }
 

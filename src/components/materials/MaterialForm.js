@@ -17,7 +17,7 @@ import {useCloseWithResult} from '../../navigation/screenResults';
 import {FormScreen} from '../forms/FormScreen';
 import {TextField} from '../forms/textFields';
 import {ReadOnlyNotice} from '../tier/FreeTierNotices';
-import {MaterialCostCard} from './MaterialCostCard';
+import {MaterialCostCard, MaterialCostFooter} from './MaterialCostCard';
 import {PackageFields} from './PackageFields';
 import {PriceImpactList} from './PriceImpactList';
 import {SupplierField} from './SupplierField';
@@ -83,6 +83,13 @@ export function MaterialForm({
       form={form}
       title={storedMaterial ? 'Edit material' : 'New material'}
       saveLabel="Save material"
+      summary={
+        <MaterialCostFooter
+          material={material}
+          isCostable={isCostable}
+          formatter={formatter}
+        />
+      }
       menuItems={storedMaterial && menuItems}>
       {form.isReadOnly && <ReadOnlyNotice type="material" />}
       <TextField name="name" label="Name" />

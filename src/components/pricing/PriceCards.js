@@ -12,11 +12,15 @@ import {Columns, SpacedRow} from '../layout/Columns';
 import {FigureText} from '../layout/SummaryCard';
 import {Touchable} from '../layout/Touchable';
 
+const MAX_HALF_WIDTH_LENGTH = 8;
+
 function PriceCard({label, price, profit, marginPct, formatter}) {
   return (
     <Card accessible style={styles.card}>
       <Caption>{label}</Caption>
-      <FigureText>{formatter.formatMoney(price)}</FigureText>
+      <FigureText fullSizeLength={16}>
+        {formatter.formatMoney(price)}
+      </FigureText>
       <AppText
         variant="label"
         color={isZero(profit) ? 'secondaryText' : 'greenText'}>
@@ -57,6 +61,10 @@ export function PriceCards({
     color: 'redText',
     onPress: onEditRecipe,
   };
+  const hasLongPrice = [costing.retailPrice, costing.wholesalePrice].some(
+    price =>
+      price && formatter.formatMoney(price).length > MAX_HALF_WIDTH_LENGTH,
+  );
   const getLabel = scenario =>
     labelPrefix ? `${labelPrefix} ${scenario.toLowerCase()}` : scenario;
 
@@ -102,7 +110,7 @@ export function PriceCards({
   }
 
   return (
-    <Columns>
+    <Columns isStacked={hasLongPrice}>
       {costing.retailError ? (
         <PromptCard
           label="Retail"

@@ -1,7 +1,6 @@
 import {calculateMaterialsPerCandle} from '../../domain/costing';
 import {listMaterialIds} from '../../domain/recipeMaterials';
-import {AppText} from '../layout/AppText';
-import {SpacedRow} from '../layout/Columns';
+import {FooterFigure} from '../forms/FooterFigure';
 
 /** The live material cost of a parsed form, or a dash while it cannot be costed. */
 export function RecipeCostSummary({recipe, materialsById, formatter}) {
@@ -18,11 +17,9 @@ export function RecipeCostSummary({recipe, materialsById, formatter}) {
         })
       : null;
   return (
-    <SpacedRow accessible>
-      <AppText color="secondaryText">Materials per candle</AppText>
-      <AppText variant="strong" isTabular>
-        {cost === null ? '–' : formatter.formatMoney(cost)}
-      </AppText>
-    </SpacedRow>
+    <FooterFigure
+      label="Materials per candle"
+      value={cost && formatter.formatMoney(cost)}
+    />
   );
 }

@@ -16,10 +16,11 @@ export function selectUnerasedVersions(database, type) {
   );
 }
 
+/** Without the ORDER BY, SQLite 3.9 scans the table instead of the pending index. */
 export function selectPendingRecords(database, type, limit) {
   return selectRecords(
     database,
-    `SELECT * FROM ${getTableName(type)} WHERE isPending = 1 LIMIT ?`,
+    `SELECT * FROM ${getTableName(type)} WHERE isPending = 1 ORDER BY id LIMIT ?`,
     [limit],
   );
 }

@@ -65,13 +65,13 @@ function renderTable(title, valueHeadings, rows) {
     <td>${steps.map(renderStep)}</td>
     ${values.map(value => markup`<td class="number"><b>${value}</b></td>`)}
   </tr>`;
-  return markup`<h2>${title}</h2><table>
+  return markup`<section><h2>${title}</h2><table>
     <thead><tr>
       <th class="label-column"></th><th>Formula</th>
       ${valueHeadings.map(heading => markup`<th class="number number-column">${heading}</th>`)}
     </tr></thead>
     <tbody>${rows.map(renderRow)}</tbody>
-  </table>`;
+  </table></section>`;
 }
 
 function renderFigures(title, figures) {
@@ -103,6 +103,16 @@ function renderPhoto(photoUri, photos, className) {
     : markup`<p class="secondary">The photo isn’t on this device.</p>`;
 }
 
+function renderPourNotes({notes, photoUri}, photos) {
+  if (notes === '' && photoUri === null) {
+    return null;
+  }
+  return markup`<section><h2>Pour notes</h2><div class="entry">
+    <p class="entry-text notes">${notes}</p>
+    ${renderPhoto(photoUri, photos, 'pour-photo')}
+  </div></section>`;
+}
+
 function renderBurnTest(burnTest, photos, formatter) {
   const observations = Object.values(
     describeObservations(burnTest, formatter),
@@ -110,13 +120,13 @@ function renderBurnTest(burnTest, photos, formatter) {
   const date = formatter.formatDate(
     toCalendarDate(new Date(burnTest.testedAt)),
   );
-  return markup`<div class="burn-test">
-    <div class="burn-test-text">
+  return markup`<div class="entry">
+    <div class="entry-text">
       <p><b>${date}, ${formatter.formatTime(burnTest.testedAt)} · ${formatDuration(burnTest.elapsedMin)}</b></p>
       <p class="secondary">${observations.join(' · ')} · Hot throw ${burnTest.hotThrow}/5</p>
       <p class="notes">${burnTest.notes}</p>
     </div>
-    ${renderPhoto(burnTest.photoUri, photos, '')}
+    ${renderPhoto(burnTest.photoUri, photos, 'test-photo')}
   </div>`;
 }
 
@@ -141,9 +151,7 @@ export function renderBatchSheet({batch, burnTests, photos, formatter, today}) {
     ${renderFigures('Costs', describeCostFigures(costing, formatter))}
     ${renderFigures('Prices', describePriceFigures(costing, formatter))}
     ${batch.actualYield > 0 && renderFigures('What you actually got', describeActualFigures(batch, calculateActuals(batch), formatter))}
-    ${(batch.notes !== '' || batch.photoUri !== null) && markup`<h2>Pour notes</h2>`}
-    <p class="notes">${batch.notes}</p>
-    ${renderPhoto(batch.photoUri, photos, 'pour-photo')}
+    ${renderPourNotes(batch, photos)}
     <h2>Burn tests (${burnTests.length})</h2>
     ${burnTests.length === 0 && markup`<p class="secondary">No burn tests recorded.</p>`}
     ${oldestTestsFirst.map(burnTest => renderBurnTest(burnTest, photos, formatter))}

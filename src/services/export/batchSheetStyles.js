@@ -13,7 +13,7 @@ export const BATCH_SHEET_STYLES = markup`<style>
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   th { color: #62647A; font-size: 10px; font-weight: 600; text-align: left; }
   th, td { padding: 5px 10px 5px 0; border-bottom: 1px solid #E6E3DE; vertical-align: top; }
-  tr, img, .tiles, .burn-test, footer { page-break-inside: avoid; }
+  section, tr, img, .tiles, .entry, footer { page-break-inside: avoid; }
   img { display: block; max-width: 100%; border-radius: 8px; }
   footer { margin-top: 22px; padding: 10px 12px; border: 1px solid #FFB347; border-radius: 8px; }
   .brand { color: #8F4E00; font-weight: 600; }
@@ -25,8 +25,8 @@ export const BATCH_SHEET_STYLES = markup`<style>
   .tile { flex: 1; min-width: 0; margin: 0 4px; padding: 8px 12px; border: 1px solid #E6E3DE; border-radius: 8px; }
   .figure { font-size: 20px; }
   .notes { white-space: pre-wrap; }
-  .pour-photo { max-height: 240px; margin-top: 8px; }
-  .burn-test { display: flex; align-items: flex-start; padding: 8px 0; border-bottom: 1px solid #E6E3DE; }
-  .burn-test-text { flex: 1; min-width: 0; padding-right: 12px; }
-  .burn-test img { max-width: 150px; max-height: 110px; }
+  .pour-photo { max-width: 260px; max-height: 200px; }
+  .entry { display: flex; align-items: flex-start; padding: 8px 0; border-bottom: 1px solid #E6E3DE; }
+  .entry-text { flex: 1; min-width: 0; padding-right: 12px; }
+  .test-photo { max-width: 150px; max-height: 110px; }
 </style>`;
