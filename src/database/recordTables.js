@@ -3,7 +3,7 @@ import {RECORD_FIELDS} from '../domain/recordFields';
 import {summarizeSnapshot} from '../domain/snapshot';
 import {getNameKey, getSearchKey, getSortKey} from '../domain/text';
 
-const JSON_FIELDS = ['itemIds', 'snapshot'];
+const JSON_FIELDS = ['itemIds', 'itemCopies', 'snapshot'];
 
 function deriveNameColumns({name, supplier}) {
   return {

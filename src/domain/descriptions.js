@@ -61,7 +61,7 @@ export function describeRecipeError(error) {
     return {
       label: 'Still syncing',
       message:
-        'Some of this recipe’s items haven’t arrived from your other device yet. Its price shows once they have.',
+        'Some of this recipe’s items haven’t arrived from your other device yet. Its price shows once they have, or once you save it here.',
     };
   }
   const {missingMaterials} = error;

@@ -31,7 +31,7 @@ const matchShape = validators => value =>
   findInvalidField(validators, value) === undefined;
 
 export const isId = matchPattern(/^[\w:-]{1,80}$/);
-export const isPhotoFileName = matchPattern(/^photos\/[\w-]{1,80}\.jpg$/);
+const isPhotoFileName = matchPattern(/^photos\/[\w-]{1,80}\.jpg$/);
 const isDecimal = matchPattern(/^-?\d+(\.\d+)?$/);
 const isCurrencyCode = matchPattern(/^[A-Z]{3}$/);
 const isName = value =>
@@ -58,6 +58,12 @@ function createDecimalValidators(...fieldNames) {
 }
 
 const COSTING_INPUTS = createNumberValidators(...COSTING_INPUT_FIELDS);
+
+const ITEM_CONTENTS = {
+  materialId: isId,
+  ...createNumberValidators('qtyPerCandle'),
+  baseUnit: isBaseUnit,
+};
 
 const isCosting = matchShape({
   candleCount: Number.isInteger,
@@ -115,14 +121,13 @@ export const RECORD_FIELDS = {
     fragranceMaterialId: matchNullable(isId),
     ...COSTING_INPUTS,
     itemIds: ids => matchArray(isId)(ids) && ids.length <= MAX_RECIPE_ITEMS,
+    itemCopies: matchArray(matchShape({id: isId, ...ITEM_CONTENTS})),
     revisionId: isId,
   },
   recipeItem: {
     createdAt: isTimestamp,
     recipeId: isId,
-    materialId: isId,
-    ...createNumberValidators('qtyPerCandle'),
-    baseUnit: isBaseUnit,
+    ...ITEM_CONTENTS,
     position: Number.isInteger,
     revisionId: isId,
   },

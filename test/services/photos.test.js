@@ -90,3 +90,12 @@ test('the photo of a discarded form is not uploaded', async () => {
   await syncDevice(studio);
   expect(getCloudContainer(studio).assets).toEqual({});
 });
+
+test('the photo of a burn test whose batch has not arrived is kept', async () => {
+  const studio = await createStudioWithTestPhoto();
+  // Moves the cursor past the batch, so that deleting its row leaves it absent.
+  await syncDevice(studio);
+  await studio.services.database.executeBatch([{sql: 'DELETE FROM batches'}]);
+  await maintainOverDays(studio, 31);
+  expect(await locatePhoto(studio)).toEqual({hasFile: true, hasAsset: true});
+});

@@ -5,24 +5,20 @@ import {calculateFragranceSharePct} from '../../domain/costing';
 import {getCopyName, pickEditedFields} from '../../domain/forms/formFields';
 import {
   createRecipeSchema,
+  getNewRecipeFields,
   getRecipeValues,
   NEW_RECIPE_VALUES,
+  parseRecipeDraft,
   parseRecipeValues,
 } from '../../domain/forms/recipeForm';
 import {indexById} from '../../domain/objects';
-import {hasAllItems} from '../../domain/recipeMaterials';
-import {
-  applyTier,
-  omitLockedFields,
-  PAID_RECIPE_FIELDS,
-} from '../../domain/tiers';
+import {applyTier, PAID_RECIPE_FIELDS} from '../../domain/tiers';
 import {useEndpoint} from '../../hooks/useEndpoint';
 import {useForm} from '../../hooks/useForm';
 import {useFormFormatter} from '../../hooks/useFormatter';
 import {useLibraryMenu} from '../../hooks/useLibraryMenu';
 import {useIsPaidTier, useRecordLimit} from '../../hooks/useTier';
 import {useUndoableDelete} from '../../hooks/useUndoableDelete';
-import {Notice} from '../feedback/Notice';
 import {FormScreen} from '../forms/FormScreen';
 import {NumberField, TextField} from '../forms/textFields';
 import {Columns} from '../layout/Columns';
@@ -60,10 +56,9 @@ export function RecipeForm({source, isCopy, materials}) {
   const deleteRecipe = useUndoableDelete('deleteRecipe', 'restoreRecipe');
   const {isReadOnly} = useRecordLimit('recipe');
   const storedRecipe = isCopy ? undefined : source?.recipe;
-  const isIncomplete = Boolean(source) && !hasAllItems(source);
   const [initialValues] = useState(() => {
     const values = source
-      ? getRecipeValues(source, formatter)
+      ? getRecipeValues(source.recipe, formatter)
       : NEW_RECIPE_VALUES;
     return isCopy ? {...values, name: getCopyName(values.name)} : values;
   });
@@ -75,22 +70,20 @@ export function RecipeForm({source, isCopy, materials}) {
   }, [source, materials]);
 
   function saveRecipe(values) {
-    const fields = parseRecipeValues(values, formatter);
-    const changes = omitLockedFields(
-      pickEditedFields(fields, values, initialValues),
-      isPaidTier,
-    );
-    if (storedRecipe) {
-      return updateRecipe({
-        id: storedRecipe.id,
-        changes: isIncomplete ? {...changes, items: values.items} : changes,
-      });
+    if (!storedRecipe) {
+      return createRecipe(
+        getNewRecipeFields(parseRecipeDraft(values, source, formatter)),
+      );
     }
-    return createRecipe(
-      source
-        ? {...source.recipe, ...changes, name: fields.name, items: values.items}
-        : applyTier(fields, isPaidTier),
+    const changes = pickEditedFields(
+      parseRecipeValues(values, formatter),
+      values,
+      initialValues,
     );
+    return updateRecipe({
+      id: storedRecipe.id,
+      changes,
+    });
   }
 
   function closeForm(recipe) {
@@ -121,20 +114,8 @@ export function RecipeForm({source, isCopy, materials}) {
     form,
     onDelete: () => deleteRecipe(storedRecipe),
   });
-  const parsedFields = parseRecipeValues(form.values, formatter);
-  const editedFields = pickEditedFields(
-    parsedFields,
-    form.values,
-    initialValues,
-  );
   const recipe = applyTier(
-    source
-      ? {
-          ...parsedFields,
-          fillWeightG: source.recipe.fillWeightG,
-          ...editedFields,
-        }
-      : parsedFields,
+    parseRecipeDraft(form.values, source, formatter),
     isPaidTier,
   );
 
@@ -145,18 +126,13 @@ export function RecipeForm({source, isCopy, materials}) {
       saveLabel="Save recipe"
       menuItems={storedRecipe && menuItems}
       summary={
-        !isIncomplete && (
-          <RecipeCostSummary
-            recipe={recipe}
-            materialsById={materialsById}
-            formatter={formatter}
-          />
-        )
+        <RecipeCostSummary
+          recipe={recipe}
+          materialsById={materialsById}
+          formatter={formatter}
+        />
       }>
       {form.isReadOnly && <ReadOnlyNotice type="recipe" />}
-      {isIncomplete && (
-        <Notice message="Some items haven’t arrived from your other device yet. Saving now keeps only the items shown here." />
-      )}
       <TextField name="name" label="Name" />
       <MaterialField
         name="waxMaterialId"

@@ -24,7 +24,7 @@ export const CREATE_TABLES = [
     name TEXT, waxMaterialId TEXT, fragranceMaterialId TEXT, fillWeightG TEXT,
     fragranceLoadPct TEXT, wastePct TEXT, laborMinutes TEXT, laborRatePerHour TEXT,
     overheadPerBatch TEXT, feePct TEXT, feeFixed TEXT, retailMarginPct TEXT,
-    wholesaleMarginPct TEXT, itemIds TEXT, revisionId TEXT,
+    wholesaleMarginPct TEXT, itemIds TEXT, itemCopies TEXT, revisionId TEXT,
     nameKey TEXT, searchKey TEXT, sortKey TEXT)`,
   'CREATE INDEX recipesByName ON recipes (nameKey)',
   'CREATE INDEX recipesByAge ON recipes (createdAt, id) WHERE deleted = 0',

@@ -4,11 +4,11 @@
 //   missing  the file is not here; sync downloads it
 //   expired  the file is deleted; sync deletes its cloud asset
 
-// A burn test is visible only while its batch is.
+// A deleted batch hides its burn tests. A batch that has not arrived yet does not.
 const IS_REFERENCED = `(
   EXISTS (SELECT 1 FROM batches WHERE batches.photoUri = photos.photoUri AND batches.deleted = 0)
-  OR EXISTS (SELECT 1 FROM burnTests JOIN batches ON batches.id = burnTests.batchId
-    WHERE burnTests.photoUri = photos.photoUri AND burnTests.deleted = 0 AND batches.deleted = 0))`;
+  OR EXISTS (SELECT 1 FROM burnTests LEFT JOIN batches ON batches.id = burnTests.batchId
+    WHERE burnTests.photoUri = photos.photoUri AND burnTests.deleted = 0 AND batches.deleted IS NOT 1))`;
 
 export const DELETE_ALL_PHOTOS = {sql: 'DELETE FROM photos', params: []};
 

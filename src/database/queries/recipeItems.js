@@ -1,4 +1,4 @@
-import {selectRecords} from './records';
+import {createPlaceholders, selectRecords} from './records';
 
 /** Returns the live items of the recipes that match `condition`. */
 export function selectItemsOfRecipes(database, {sql, params}) {
@@ -11,10 +11,11 @@ export function selectItemsOfRecipes(database, {sql, params}) {
   );
 }
 
-export function selectItemsOfRecipe(database, recipeId) {
+/** Includes tombstones. An erased item has no recipeId, so it is found by its listed id. */
+export function selectItemsOfRecipe(database, {id, itemIds}) {
   return selectRecords(
     database,
-    'SELECT * FROM recipeItems WHERE recipeId = ?',
-    [recipeId],
+    `SELECT * FROM recipeItems WHERE recipeId = ? OR id IN (${createPlaceholders(itemIds)})`,
+    [id, ...itemIds],
   );
 }

@@ -21,10 +21,7 @@ export const NEW_RECIPE_VALUES = {
   ...Object.fromEntries(COSTING_INPUT_FIELDS.map(name => [name, ''])),
 };
 
-export function getRecipeValues(
-  {recipe, items},
-  {formatInput, formatWeightInput},
-) {
+export function getRecipeValues(recipe, {formatInput, formatWeightInput}) {
   const formatOptionalInput = name =>
     isZero(recipe[name])
       ? ''
@@ -33,7 +30,7 @@ export function getRecipeValues(
     name: recipe.name,
     waxMaterialId: recipe.waxMaterialId,
     fragranceMaterialId: recipe.fragranceMaterialId,
-    items,
+    items: recipe.itemCopies,
     ...Object.fromEntries(
       COSTING_INPUT_FIELDS.map(name => [name, formatOptionalInput(name)]),
     ),
@@ -51,6 +48,26 @@ export function parseRecipeValues(values, formatter) {
     items: values.items,
     ...numbers,
     fillWeightG: convertEnteredWeight(numbers.fillWeightG, formatter),
+  };
+}
+
+/** Parses the form. A fill weight that still shows `source`'s keeps its exact grams. */
+export function parseRecipeDraft(values, source, formatter) {
+  const fields = parseRecipeValues(values, formatter);
+  const storedWeightG = source?.recipe.fillWeightG;
+  const isWeightUnedited =
+    storedWeightG &&
+    values.fillWeightG === formatter.formatWeightInput(storedWeightG);
+  return isWeightUnedited ? {...fields, fillWeightG: storedWeightG} : fields;
+}
+
+/** A paid field is not validated while it is locked, so one that does not parse is stored as 0. */
+export function getNewRecipeFields(draft) {
+  return {
+    ...draft,
+    ...Object.fromEntries(
+      PAID_RECIPE_FIELDS.map(name => [name, draft[name] ?? '0']),
+    ),
   };
 }
 

@@ -21,11 +21,6 @@ export function describeSaveError({code, details}) {
       return {field: details.field, message: describeUsageConflict(details)};
     case 'marginTooHigh':
       return {field: 'retailMarginPct', message: RETAIL_MARGIN_MESSAGE};
-    case 'incompleteRecipe':
-      return {
-        message:
-          'Changes to this recipe are still arriving from your other device. Try again in a moment.',
-      };
     case 'invalidRecipe':
       return {
         message:

@@ -22,8 +22,8 @@ async function chooseId({services}, table, choice, {deleted = false} = {}) {
 
 async function editRecipeItems(device, choice, library) {
   const id = await chooseId(device, 'recipes', choice);
-  const {items} = await device.app.recipes.getRecipe(id);
-  const keptItems = items
+  const {recipe} = await device.app.recipes.getRecipe(id);
+  const keptItems = recipe.itemCopies
     .slice(choice % 2)
     .map(item => ({...item, qtyPerCandle: String(choice + 1)}));
   const addedItems = choice % 3 === 0 ? [] : [createItemFields(library.wick)];

@@ -186,6 +186,17 @@ describe('conflicts', () => {
     ).toHaveLength(2);
   });
 
+  test('Undo restores a recipe whose items an earlier edit overwrote meanwhile', async () => {
+    const [studio, peer] = await createSyncedPair();
+    const {id} = studio.recipe;
+    await studio.app.recipes.updateRecipe({id, changes: {items: []}});
+    await peer.app.recipes.deleteRecipe(id);
+    await syncInOrder(studio, peer);
+    await peer.app.recipes.restoreRecipe(id);
+    await syncInOrder(peer, studio);
+    expect((await studio.app.recipes.getRecipe(id)).items).toHaveLength(2);
+  });
+
   test('a later edit restores a deleted batch with a photo that had expired', async () => {
     const [studio, peer] = await createSyncedPair();
     const photoUri = await addPhoto(studio);
