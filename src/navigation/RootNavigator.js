@@ -1,5 +1,6 @@
 import {
   NavigationContainer,
+  StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
@@ -39,7 +40,9 @@ export function RootNavigator() {
   useEffect(() => {
     if (isReady && isSafetyAccepted) {
       return notifications.subscribeToPress(batchId => {
-        navigationRef.navigate(ROUTES.batchDetail, {batchId});
+        navigationRef.dispatch(
+          StackActions.push(ROUTES.batchDetail, {batchId}),
+        );
       });
     }
   }, [isReady, isSafetyAccepted, notifications, navigationRef]);
@@ -60,7 +63,6 @@ export function RootNavigator() {
             <Stack.Screen
               name={ROUTES.batchDetail}
               component={BatchDetailScreen}
-              getId={({params}) => params.batchId}
             />
             <Stack.Screen
               name={ROUTES.marginInsights}

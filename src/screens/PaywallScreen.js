@@ -65,7 +65,7 @@ export function PaywallScreen({route}) {
         />
       ) : (
         <Button
-          label={isFetching ? 'Choose a plan' : 'Try again'}
+          label={isFetching ? 'Loading plans…' : 'Try again'}
           isDisabled={isFetching}
           onPress={refetch}
         />

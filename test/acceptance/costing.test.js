@@ -8,6 +8,7 @@ import {
   fillFields,
   getInput,
   launchApp,
+  launchStudio,
   listTexts,
   openRecipe,
   openRecipeForm,
@@ -25,12 +26,6 @@ import {
 } from '../helpers/testDevice';
 
 const MARGIN_MESSAGE = 'Margin and fees must total under 100%';
-
-async function launchStudio(options) {
-  const studio = await createStudio(options);
-  await launchApp(studio);
-  return studio;
-}
 
 async function startNewRecipe() {
   const device = await createTestDevice({isPaidTier: false});
@@ -180,6 +175,15 @@ describe('recipe form', () => {
         name: 'Renamed',
         fillWeightG: '200',
       });
+    });
+
+    test('a duplicate keeps the exact grams', async () => {
+      const {app} = await openFormInOunces();
+      await chooseFromMenu('More actions', 'Duplicate');
+      await press('Save recipe');
+      expect(
+        (await app.recipes.listRecipes()).map(({recipe}) => recipe.fillWeightG),
+      ).toEqual(['200', '200']);
     });
 
     test('stores a typed weight as exact grams', async () => {

@@ -10,6 +10,7 @@ import {
   fillFields,
   getInput,
   launchApp,
+  launchStudio,
   listTexts,
   openRecipe,
   openTab,
@@ -37,12 +38,6 @@ async function openNewMaterialForm(options) {
   await launchApp(device);
   await press('Add material');
   return device;
-}
-
-async function launchStudio() {
-  const studio = await createStudio();
-  await launchApp(studio);
-  return studio;
 }
 
 describe('first launch', () => {

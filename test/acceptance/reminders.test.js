@@ -3,7 +3,10 @@ import {
   chooseDate,
   chooseFromMenu,
   expectText,
+  fillFields,
+  getInput,
   launchApp,
+  openBatch,
   openBatchForm,
   press,
   returnToForeground,
@@ -92,4 +95,18 @@ test('tapping the reminder of a deleted batch says that it is gone', async () =>
   studio.services.notifications.pressNotification('deleted-batch');
   await launchApp(studio);
   expectText('No longer here');
+});
+
+test('tapping a reminder keeps the input of an open form', async () => {
+  const studio = await createStudio();
+  const batch = await addBatch(studio);
+  await launchApp(studio);
+  await openBatch();
+  await press('Edit batch');
+  await fillFields({Notes: 'Half written'});
+  await runExternally(() =>
+    studio.services.notifications.pressNotification(batch.id),
+  );
+  await press('Back');
+  expect(getInput('Notes')).toHaveDisplayValue('Half written');
 });

@@ -7,6 +7,7 @@ import {
 } from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {App} from '../../src/App';
+import {createStudio} from './testDevice';
 
 const PHONE_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
@@ -42,6 +43,12 @@ export async function runExternally(action) {
 export async function launchApp({services}) {
   render(<App services={services} initialMetrics={PHONE_METRICS} />);
   await advanceTime();
+}
+
+export async function launchStudio(options) {
+  const studio = await createStudio(options);
+  await launchApp(studio);
+  return studio;
 }
 
 export async function restartApp(device) {

@@ -1,4 +1,4 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {useAppTheme} from '../../theme/useAppTheme';
 import {AppIcon} from '../layout/AppIcon';
@@ -6,8 +6,18 @@ import {AppText} from '../layout/AppText';
 import {Button} from '../layout/buttons';
 import {Logo} from '../layout/Logo';
 
+// On a shorter screen, the illustration would push the action out of view or under the add button.
+const MIN_ILLUSTRATED_HEIGHT = 640;
+
 function Illustration({icon, tone}) {
   const {colors} = useAppTheme();
+  if (useWindowDimensions().height < MIN_ILLUSTRATED_HEIGHT) {
+    return icon ? (
+      <AppIcon name={icon} color={`${tone}Text`} size={32} />
+    ) : (
+      <Logo size={72} />
+    );
+  }
   if (!icon) {
     return <Logo size={148} />;
   }
@@ -19,11 +29,18 @@ function Illustration({icon, tone}) {
 }
 
 /** A full-area message. Without an `icon` it shows the logo. `action` holds Button props. */
-export function EmptyState({icon, tone = 'accent', title, message, action}) {
+export function EmptyState({
+  icon,
+  tone = 'accent',
+  title,
+  message,
+  action,
+  style,
+}) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.centered}>
+      contentContainerStyle={[styles.centered, style]}>
       <Illustration icon={icon} tone={tone} />
       <AppText role="heading" variant="figure" style={styles.title}>
         {title}
@@ -39,6 +56,7 @@ export function EmptyState({icon, tone = 'accent', title, message, action}) {
 export function NoResultsState({message, action}) {
   return (
     <EmptyState
+      style={styles.noResults}
       icon="magnify"
       tone="gray"
       title="Nothing matches"
@@ -106,6 +124,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: 24,
   },
+  noResults: {paddingTop: 8, paddingBottom: 88},
   circle: {
     width: 112,
     height: 112,

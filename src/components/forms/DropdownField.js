@@ -2,10 +2,11 @@ import {createContext, use} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Dropdown} from 'react-native-paper-dropdown';
 import {useField} from '../../hooks/useForm';
-import {RADIUS} from '../../theme/tokens';
-import {MenuItem} from '../layout/HeaderMenu';
+import {MenuItem, useMenuStyle} from '../layout/HeaderMenu';
 import {Touchable} from '../layout/Touchable';
 import {ChoiceFace, FieldMessage} from './FieldFrame';
+
+const MAX_MENU_HEIGHT = 300;
 
 // Dropdown passes its touchable no accessibility props, so the name comes by context.
 const AccessibleNameContext = createContext(null);
@@ -46,6 +47,7 @@ export function DropdownField({
   onChange,
 }) {
   const field = useField(name);
+  const menuStyle = useMenuStyle();
   const selectedLabel = options.find(
     option => option.value === field.value,
   ).label;
@@ -61,7 +63,8 @@ export function DropdownField({
           disabled={field.isDisabled || options.length === 1}
           // The window is edge-to-edge, so the menu needs no status bar offset.
           statusBarHeight={0}
-          menuContentStyle={styles.menu}
+          maxMenuHeight={MAX_MENU_HEIGHT}
+          menuContentStyle={[menuStyle, styles.menu]}
           Touchable={DropdownTouchable}
           CustomDropdownInput={DropdownInput}
           CustomDropdownItem={DropdownItem}
@@ -74,5 +77,5 @@ export function DropdownField({
 }
 
 const styles = StyleSheet.create({
-  menu: {minWidth: 104, borderRadius: RADIUS.input},
+  menu: {minWidth: 104},
 });

@@ -2,10 +2,21 @@ import {useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {Menu} from 'react-native-paper';
 import {RADIUS} from '../../theme/tokens';
+import {useAppTheme} from '../../theme/useAppTheme';
 import {AppIcon} from './AppIcon';
 import {AppText} from './AppText';
 import {IconButton} from './buttons';
 import {Touchable} from './Touchable';
+
+/** A shadow does not show in the dark theme, so a menu has a border too. */
+export function useMenuStyle() {
+  const {colors} = useAppTheme();
+  return {
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: RADIUS.input,
+  };
+}
 
 export function MenuItem({
   label,
@@ -37,6 +48,7 @@ export function HeaderMenu({
   icon = 'dots-vertical',
   items,
 }) {
+  const menuStyle = useMenuStyle();
   const [isOpen, setIsOpen] = useState(false);
 
   function openMenu() {
@@ -49,7 +61,7 @@ export function HeaderMenu({
       visible={isOpen}
       anchor={<IconButton label={label} icon={icon} onPress={openMenu} />}
       anchorPosition="bottom"
-      contentStyle={styles.menu}
+      contentStyle={[menuStyle, styles.menu]}
       onDismiss={() => setIsOpen(false)}>
       {items.map(item => (
         <MenuItem
@@ -66,7 +78,7 @@ export function HeaderMenu({
 }
 
 const styles = StyleSheet.create({
-  menu: {minWidth: 200, borderRadius: RADIUS.input},
+  menu: {minWidth: 200},
   item: {
     minHeight: 48,
     flexDirection: 'row',

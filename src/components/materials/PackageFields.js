@@ -6,13 +6,14 @@ import {
   listUnitsForCategory,
 } from '../../domain/forms/materialForm';
 import {useFormContext} from '../../hooks/useForm';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {DropdownField} from '../forms/DropdownField';
 import {FieldMessage} from '../forms/FieldFrame';
 import {MoneyField, NumberField} from '../forms/textFields';
 import {Columns} from '../layout/Columns';
 import {VolumeConverter} from './VolumeConverter';
 
-const PACKAGE_FIELDS = ['packagePrice', 'packageQty', 'unit'];
+const PRICE_HINT = 'Include shipping and tax in the price.';
 const THREE_COLUMN_WIDTH = 360;
 
 /** Category, price, quantity and unit. `categories` lists the categories on offer. */
@@ -26,8 +27,15 @@ export function PackageFields({categories}) {
     getFieldError,
   } = useFormContext();
   const isUnitChosenRef = useRef(false);
+  // Narrow columns cannot hold a message, so the fields of one line share the space under it.
+  const hasPriceOwnLine = useIsCompact(THREE_COLUMN_WIDTH);
+  const sharedLineFields = [
+    ...(hasPriceOwnLine ? [] : ['packagePrice']),
+    'packageQty',
+    'unit',
+  ];
   const errors = [
-    ...new Set(PACKAGE_FIELDS.map(getFieldError).filter(Boolean)),
+    ...new Set(sharedLineFields.map(getFieldError).filter(Boolean)),
   ];
 
   /** The unit follows the category until the maker has chosen one or typed a quantity in it. */
@@ -59,11 +67,12 @@ export function PackageFields({categories}) {
         onChange={changeCategory}
       />
       <View>
-        <Columns minWidth={THREE_COLUMN_WIDTH} weights={[1, 1.75]}>
+        <Columns isStacked={hasPriceOwnLine} weights={[1, 1.75]}>
           <MoneyField
             name="packagePrice"
             label="Package price"
-            hasMessage={false}
+            hint={PRICE_HINT}
+            hasMessage={hasPriceOwnLine}
           />
           <Columns>
             <NumberField
@@ -86,8 +95,8 @@ export function PackageFields({categories}) {
         {errors.map(error => (
           <FieldMessage key={error} error={error} />
         ))}
-        {errors.length === 0 && (
-          <FieldMessage hint="Include shipping and tax in the price." />
+        {errors.length === 0 && !hasPriceOwnLine && (
+          <FieldMessage hint={PRICE_HINT} />
         )}
         {values.unit !== 'piece' && !isReadOnly && <VolumeConverter />}
       </View>
