@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {DeviceEventEmitter, Platform} from 'react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {
   advanceTime,
   chooseChip,
@@ -32,6 +32,12 @@ const KEYBOARD_EVENT = {
   endCoordinates: {screenX: 0, screenY: 500, width: 390, height: 344},
 };
 const WAX_TEXTS = {Name: 'Soy wax', 'Package price': '45.00', Quantity: '10'};
+
+function emitKeyboardEvent(eventName) {
+  return runExternally(() =>
+    DeviceEventEmitter.emit(eventName, KEYBOARD_EVENT),
+  );
+}
 
 async function openNewMaterialForm(options) {
   const device = await createTestDevice(options);
@@ -75,16 +81,13 @@ describe('material form', () => {
     expectText('$0.0052', '$52.00 ÷ 10,000 g', '$5.20 per kg', '$2.36 per lb');
   });
 
-  test('repeats the cost above the keyboard while it is open', async () => {
+  test('repeats the cost above the keyboard only while it is open', async () => {
     await openNewMaterialForm();
     await fillFields(WAX_TEXTS);
-    await runExternally(() =>
-      DeviceEventEmitter.emit(
-        Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow',
-        KEYBOARD_EVENT,
-      ),
-    );
+    await emitKeyboardEvent('keyboardDidShow');
     expect(listTexts('$0.0045')).toHaveLength(2);
+    await emitKeyboardEvent('keyboardDidHide');
+    expect(listTexts('$0.0045')).toHaveLength(1);
   });
 
   test('reads a decimal comma and shows euros on a German device', async () => {
