@@ -148,6 +148,14 @@ describe('material form', () => {
     ).toEqual(['g', 'kg', 'oz', 'lb']);
   });
 
+  test('opens a wax that merged edits left in pieces', async () => {
+    const device = await createTestDevice();
+    await addMaterial(device, {unit: 'piece'});
+    await launchApp(device);
+    await pressText('Soy container wax');
+    expect(screen.getByRole('button', {name: 'Unit: piece'})).toBeOnTheScreen();
+  });
+
   test('converts a volume to grams', async () => {
     await openNewMaterialForm();
     await press('Sold by volume?');

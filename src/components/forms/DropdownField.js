@@ -15,11 +15,11 @@ function DropdownTouchable(props) {
   return <Touchable aria-label={use(AccessibleNameContext)} {...props} />;
 }
 
-function DropdownInput({label, selectedLabel, disabled, error}) {
+function DropdownInput({label, selectedLabel, placeholder, disabled, error}) {
   return (
     <ChoiceFace
       label={label}
-      text={selectedLabel}
+      text={selectedLabel ?? placeholder}
       isDisabled={disabled}
       hasError={error}
     />
@@ -48,15 +48,16 @@ export function DropdownField({
 }) {
   const field = useField(name);
   const menuStyle = useMenuStyle();
-  const selectedLabel = options.find(
-    option => option.value === field.value,
-  ).label;
+  // Edits merged from two devices can store a value that is no longer an option.
+  const selectedLabel =
+    options.find(option => option.value === field.value)?.label ?? field.value;
   return (
     <View ref={field.containerRef} collapsable={false}>
       <AccessibleNameContext value={`${label}: ${selectedLabel}`}>
         <Dropdown
           hideMenuHeader
           label={label}
+          placeholder={selectedLabel}
           options={options}
           value={field.value}
           error={Boolean(field.error)}
