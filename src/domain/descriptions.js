@@ -22,11 +22,11 @@ const SOOT_PHRASES = {
   heavy: 'Heavy soot',
 };
 
-export function joinNames(names, maxCount = MAX_LISTED_NAMES) {
-  const hiddenCount = names.length - maxCount;
+export function joinNames(names) {
+  const hiddenCount = names.length - MAX_LISTED_NAMES;
   const parts =
     hiddenCount > 0
-      ? [...names.slice(0, maxCount), `${hiddenCount} more`]
+      ? [...names.slice(0, MAX_LISTED_NAMES), `${hiddenCount} more`]
       : names;
   return parts.length === 1
     ? parts[0]

@@ -1,3 +1,4 @@
+import {calculateActuals} from './batchActuals';
 import {hasWholesalePrice} from './costing';
 import {isZero} from './decimal';
 
@@ -193,8 +194,12 @@ export function describePriceFigures(costing, formatter) {
   ];
 }
 
-/** `actuals` is the result of calculateActuals for a batch with a yield above 0. */
-export function describeActualFigures(batch, actuals, formatter) {
+/** Returns no figure unless the batch has a yield above 0. */
+export function describeActualFigures(batch, formatter) {
+  if (!batch.actualYield) {
+    return [];
+  }
+  const actuals = calculateActuals(batch);
   const {formatMoney, formatExactMoney, formatNumber, formatPercent} =
     formatter;
   const total = formatExactMoney(batch.totalCost);

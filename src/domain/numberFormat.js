@@ -85,7 +85,6 @@ export function createNumberFormat({locale, currency, weightUnit}) {
     `${localizeDigits(roundWeight(grams))} ${weightUnit}`;
 
   return {
-    currency,
     weightUnit,
     decimalSeparator,
     currencyAffixes: {prefix: prefix.trim(), suffix: suffix.trim()},

@@ -95,7 +95,6 @@ export function useForm({
 
   return {
     values,
-    initialValues: formik.initialValues,
     errors: formik.errors,
     setValues: formik.setValues,
     setFieldValue: formik.setFieldValue,

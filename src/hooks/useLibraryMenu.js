@@ -1,4 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
+import {createDeleteItem} from '../components/layout/HeaderMenu';
 import {useRecordLimit} from './useTier';
 
 /** Returns the Duplicate and Delete items of a material's or a recipe's edit form. */
@@ -15,12 +16,9 @@ export function useLibraryMenu({type, form, onDelete}) {
           navigation.replace(route.name, {...route.params, isCopy: true}),
         ),
     },
-    {
-      label: 'Delete',
-      icon: 'trash-can-outline',
-      isDestructive: true,
-      onPress: async () =>
+    createDeleteItem(
+      async () =>
         (await onDelete()) && form.leaveForm(() => navigation.popToTop()),
-    },
+    ),
   ];
 }

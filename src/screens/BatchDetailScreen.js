@@ -6,7 +6,7 @@ import {QueryScreen} from '../components/feedback/QueryScreen';
 import {AppText} from '../components/layout/AppText';
 import {Button, IconButton} from '../components/layout/buttons';
 import {Card, RowCardSegment} from '../components/layout/Card';
-import {HeaderMenu} from '../components/layout/HeaderMenu';
+import {createDeleteItem, HeaderMenu} from '../components/layout/HeaderMenu';
 import {CardList} from '../components/layout/lists';
 import {StackScreen} from '../components/layout/Screen';
 import {SectionHeader} from '../components/layout/SectionHeader';
@@ -33,16 +33,7 @@ function BatchDetail({detail, navigation}) {
         icon="pencil-outline"
         onPress={() => navigation.navigate(ROUTES.batchForm, {batchId})}
       />
-      <HeaderMenu
-        items={[
-          {
-            label: 'Delete batch',
-            icon: 'trash-can-outline',
-            isDestructive: true,
-            onPress: confirmDelete,
-          },
-        ]}
-      />
+      <HeaderMenu items={[createDeleteItem(confirmDelete, 'Delete batch')]} />
     </>
   );
   const footer = (

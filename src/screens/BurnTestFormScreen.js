@@ -6,6 +6,7 @@ import {FormScreen} from '../components/forms/FormScreen';
 import {NotesField, NumberField} from '../components/forms/textFields';
 import {toOptions} from '../components/layout/Chips';
 import {Columns} from '../components/layout/Columns';
+import {createDeleteItem} from '../components/layout/HeaderMenu';
 import {PhotoField} from '../components/photos/PhotoField';
 import {
   FLAME_LABELS,
@@ -101,14 +102,11 @@ export function BurnTestFormScreen({route, navigation}) {
     onSave: saveBurnTest,
     onSaved: closeForm,
   });
-  const deleteItem = {
-    label: 'Delete',
-    icon: 'trash-can-outline',
-    isDestructive: true,
-    onPress: async () =>
+  const deleteItem = createDeleteItem(
+    async () =>
       (await deleteBurnTest({id: burnTest.id, name: 'Burn test'})) &&
       form.leaveForm(closeForm),
-  };
+  );
 
   return (
     <FormScreen

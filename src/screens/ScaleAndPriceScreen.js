@@ -6,7 +6,6 @@ import {Button, IconButton} from '../components/layout/buttons';
 import {Stack} from '../components/layout/Columns';
 import {ScrollContent} from '../components/layout/lists';
 import {StackScreen} from '../components/layout/Screen';
-import {SummaryCard} from '../components/layout/SummaryCard';
 import {CandleCountStepper} from '../components/pricing/CandleCountStepper';
 import {CostingDetails} from '../components/pricing/CostingDetails';
 import {
@@ -102,7 +101,7 @@ function ScaledRecipe({recipeDetail, initialCount, navigation}) {
               />
             </>
           ) : (
-            <SummaryCard label="Cost per candle" value="–" />
+            <CostSummaryCard />
           )}
         </Stack>
         {!isPaidTier && (

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {ROUTES} from '../../constants/routes';
-import {calculateActuals} from '../../domain/batchActuals';
 import {describeRecipe} from '../../domain/descriptions';
 import {describeActualFigures} from '../../domain/formulas';
 import {repriceSnapshot} from '../../domain/snapshot';
@@ -100,11 +99,7 @@ export function BatchRecord({detail, formatter}) {
         formatter={formatter}
         linesTitle="Recipe as poured"
         linesCaption={describeRecipe(recipe, formatter)}
-        extraFigures={
-          batch.actualYield > 0
-            ? describeActualFigures(batch, calculateActuals(batch), formatter)
-            : []
-        }
+        extraFigures={describeActualFigures(batch, formatter)}
       />
     </View>
   );

@@ -18,13 +18,13 @@ import {selectToday} from '../../store/sessionSlice';
 import {Notice} from '../feedback/Notice';
 import {FormScreen} from '../forms/FormScreen';
 import {NumberField} from '../forms/textFields';
-import {SummaryCaption, SummaryCard} from '../layout/SummaryCard';
+import {SummaryCaption} from '../layout/SummaryCard';
 import {CostSummaryCard} from '../pricing/CostSummaryCard';
 import {BatchFields} from './BatchFields';
 
 function PlannedCost({recipeName, costing, formatter}) {
   if (!costing) {
-    return <SummaryCard label="Cost per candle" value="–" />;
+    return <CostSummaryCard />;
   }
   if (!isCostingSavable(costing)) {
     return (

@@ -7,6 +7,7 @@ import {
 import {useAction} from '../../hooks/useAction';
 import {useApplication} from '../../hooks/useApplication';
 import {useFormContext} from '../../hooks/useForm';
+import {useOpenSettingsAction} from '../../hooks/useOpenSettingsAction';
 import {selectNotificationPermission} from '../../store/sessionSlice';
 import {Notice} from '../feedback/Notice';
 import {RowCard} from '../layout/Card';
@@ -31,10 +32,7 @@ export function ReminderFields() {
     'requestNotificationPermission',
     'Couldn’t turn on notifications. Try again.',
   );
-  const openSettings = useAction(
-    'openSystemSettings',
-    'Couldn’t open your phone’s settings.',
-  );
+  const openSettingsAction = useOpenSettingsAction();
   const earliestDate = getEarliestReminderDate(clock.now());
   const isRequestedElsewhere =
     permission === 'undetermined' && REMINDERS.some(({name}) => values[name]);
@@ -75,7 +73,7 @@ export function ReminderFields() {
           <Notice
             icon="bell-off-outline"
             message="Notifications are off for Pourbook. Turn them on in your phone’s settings to get reminders."
-            action={{label: 'Open settings', onPress: () => openSettings()}}
+            action={openSettingsAction}
           />
         )}
         {isRequestedElsewhere && (

@@ -4,7 +4,7 @@ import {AppText} from '../layout/AppText';
 import {ChipGroup} from '../layout/Chips';
 import {FieldMessage} from './FieldFrame';
 
-export function ChipField({name, label, hint, ...groupProps}) {
+export function ChipField({name, label, ...groupProps}) {
   const {value, error, containerRef, onChange} = useField(name);
   return (
     <View ref={containerRef} collapsable={false}>
@@ -20,7 +20,7 @@ export function ChipField({name, label, hint, ...groupProps}) {
         onChange={onChange}
         {...groupProps}
       />
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage error={error} />
     </View>
   );
 }

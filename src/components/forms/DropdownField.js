@@ -57,6 +57,7 @@ export function DropdownField({
         <Dropdown
           hideMenuHeader
           label={label}
+          // Shown when `value` matches no option.
           placeholder={selectedLabel}
           options={options}
           value={field.value}

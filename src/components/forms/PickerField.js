@@ -10,7 +10,6 @@ export function PickerField({
   text,
   placeholder,
   icon,
-  hint,
   error,
   onPress,
 }) {
@@ -34,7 +33,7 @@ export function PickerField({
           isDisabled={field.isDisabled}
         />
       </Touchable>
-      <FieldMessage error={shownError} hint={hint} />
+      <FieldMessage error={shownError} />
     </View>
   );
 }

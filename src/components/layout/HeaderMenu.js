@@ -42,6 +42,10 @@ export function MenuItem({
   );
 }
 
+export function createDeleteItem(onPress, label = 'Delete') {
+  return {label, icon: 'trash-can-outline', isDestructive: true, onPress};
+}
+
 /** `items` are the props of each MenuItem. */
 export function HeaderMenu({
   label = 'More actions',

@@ -16,7 +16,7 @@ function getCostLabel(material, formatter) {
   return `Cost per ${UNIT_NAMES[getDisplayUnit(material, formatter)]}`;
 }
 
-function describeWorking(material, storedMaterial, formatter) {
+function describeWorking(material, cost, storedMaterial, formatter) {
   const baseUnit = getBaseUnit(material.unit);
   const quantity = formatter.formatExactQuantity(
     convertToBaseUnit(material.packageQty, material.unit),
@@ -27,9 +27,7 @@ function describeWorking(material, storedMaterial, formatter) {
     return working;
   }
   const {cost: previousCost} = describeCostPerUnit(storedMaterial, formatter);
-  return previousCost === describeCostPerUnit(material, formatter).cost
-    ? working
-    : `${working} · was ${previousCost}`;
+  return previousCost === cost ? working : `${working} · was ${previousCost}`;
 }
 
 /** The live cost of `material`, whose price and quantity are undefined while invalid. */
@@ -47,6 +45,7 @@ export function MaterialCostCard({
       </SummaryCard>
     );
   }
+  const {cost} = describeCostPerUnit(material, formatter);
   const equivalents = material.unit !== 'piece' && (
     <View style={styles.equivalents}>
       {EQUIVALENT_UNITS.map(unit => (
@@ -58,12 +57,9 @@ export function MaterialCostCard({
     </View>
   );
   return (
-    <SummaryCard
-      label={label}
-      value={describeCostPerUnit(material, formatter).cost}
-      aside={equivalents}>
+    <SummaryCard label={label} value={cost} aside={equivalents}>
       <SummaryCaption>
-        {describeWorking(material, storedMaterial, formatter)}
+        {describeWorking(material, cost, storedMaterial, formatter)}
       </SummaryCaption>
     </SummaryCard>
   );

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {Keyboard, View} from 'react-native';
-import {useAction} from '../../hooks/useAction';
 import {useEndpoint} from '../../hooks/useEndpoint';
 import {useField} from '../../hooks/useForm';
+import {useOpenSettingsAction} from '../../hooks/useOpenSettingsAction';
 import {ProgressDialog} from '../feedback/AppDialog';
 import {Notice} from '../feedback/Notice';
 import {Button} from '../layout/buttons';
@@ -25,10 +25,7 @@ function describeProblem({source, status}) {
 export function PhotoField({label}) {
   const {value: photoUri, onChange} = useField('photoUri');
   const addPhoto = useEndpoint('addPhoto');
-  const openSettings = useAction(
-    'openSystemSettings',
-    'Couldn’t open your phone’s settings.',
-  );
+  const openSettingsAction = useOpenSettingsAction();
   const [isAdding, setIsAdding] = useState(false);
   const [problem, setProblem] = useState(null);
 
@@ -51,7 +48,7 @@ export function PhotoField({label}) {
     }
     return source === 'camera'
       ? {label: 'Choose from library', onPress: () => choosePhoto('library')}
-      : {label: 'Open settings', onPress: () => openSettings()};
+      : openSettingsAction;
   }
 
   return (

@@ -7,6 +7,8 @@ import {
   SummaryFigure,
 } from '../layout/SummaryCard';
 
+const LABEL = 'Cost per candle';
+
 export function BreakdownBar({costing, formatter}) {
   const parts = calculateCostBreakdown(costing);
   if (parts.length === 0) {
@@ -44,10 +46,14 @@ export function BreakdownBar({costing, formatter}) {
   );
 }
 
+/** Without a `costing`, shows a dash. */
 export function CostSummaryCard({costing, formatter, children}) {
+  if (!costing) {
+    return <SummaryCard label={LABEL} value="–" />;
+  }
   return (
     <SummaryCard
-      label="Cost per candle"
+      label={LABEL}
       value={formatter.formatMoney(costing.unitCost)}
       aside={
         <SummaryFigure

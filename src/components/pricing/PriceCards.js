@@ -1,8 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {
-  RETAIL_MARGIN_MESSAGE,
-  WHOLESALE_MARGIN_MESSAGE,
-} from '../../constants/messages';
+import {RETAIL_MARGIN_MESSAGE} from '../../constants/messages';
 import {hasWholesalePrice} from '../../domain/costing';
 import {isZero} from '../../domain/decimal';
 import {AppIcon} from '../layout/AppIcon';
@@ -56,11 +53,6 @@ export function PriceCards({
   onEditRecipe,
   onUnlock,
 }) {
-  const errorProps = {
-    icon: 'alert-circle-outline',
-    color: 'redText',
-    onPress: onEditRecipe,
-  };
   const hasLongPrice = [costing.retailPrice, costing.wholesalePrice].some(
     price =>
       price && formatter.formatMoney(price).length > MAX_HALF_WIDTH_LENGTH,
@@ -93,13 +85,7 @@ export function PriceCards({
         />
       );
     }
-    return costing.wholesaleError ? (
-      <PromptCard
-        label="Wholesale"
-        message={WHOLESALE_MARGIN_MESSAGE}
-        {...errorProps}
-      />
-    ) : (
+    return (
       <PromptCard
         label="Wholesale"
         icon="pencil-outline"
@@ -115,7 +101,9 @@ export function PriceCards({
         <PromptCard
           label="Retail"
           message={RETAIL_MARGIN_MESSAGE}
-          {...errorProps}
+          icon="alert-circle-outline"
+          color="redText"
+          onPress={onEditRecipe}
         />
       ) : (
         <PriceCard

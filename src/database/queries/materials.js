@@ -10,7 +10,7 @@ export function selectLiveMaterials(database) {
   );
 }
 
-/** Includes deleted materials, whose names explain what a recipe is missing. */
+/** Includes deleted materials, but not erased ones. */
 export function selectMaterialsByIds(database, ids) {
   return selectRecords(
     database,

@@ -1,4 +1,4 @@
-import {array, object, string} from 'yup';
+import {object, string} from 'yup';
 import {RETAIL_MARGIN_MESSAGE} from '../../constants/messages';
 import {COSTING_INPUT_FIELDS} from '../costing';
 import {isZero} from '../decimal';
@@ -93,7 +93,6 @@ export function createRecipeSchema(formatter, isPaidTier) {
           return Boolean(materialId) || isZero(fragranceLoadPct);
         },
       ),
-    items: array(),
     ...numberSchemas,
     retailMarginPct: numberSchemas.retailMarginPct.test(
       'total',

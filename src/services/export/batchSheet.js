@@ -1,6 +1,5 @@
 import {STATUS_LABELS} from '../../constants/batches';
 import {SAFETY_NOTICE} from '../../constants/messages';
-import {calculateActuals} from '../../domain/batchActuals';
 import {getDisplayStatus} from '../../domain/batchStatus';
 import {formatDuration} from '../../domain/dateFormat';
 import {toCalendarDate} from '../../domain/dates';
@@ -75,6 +74,9 @@ function renderTable(title, valueHeadings, rows) {
 }
 
 function renderFigures(title, figures) {
+  if (figures.length === 0) {
+    return null;
+  }
   return renderTable(
     title,
     ['Result'],
@@ -150,7 +152,7 @@ export function renderBatchSheet({batch, burnTests, photos, formatter, today}) {
     ${renderRecipe(costing, formatter)}
     ${renderFigures('Costs', describeCostFigures(costing, formatter))}
     ${renderFigures('Prices', describePriceFigures(costing, formatter))}
-    ${batch.actualYield > 0 && renderFigures('What you actually got', describeActualFigures(batch, calculateActuals(batch), formatter))}
+    ${renderFigures('What you actually got', describeActualFigures(batch, formatter))}
     ${renderPourNotes(batch, photos)}
     <h2>Burn tests (${burnTests.length})</h2>
     ${burnTests.length === 0 && markup`<p class="secondary">No burn tests recorded.</p>`}
