@@ -25,26 +25,26 @@ import {
   addBatch,
   addBurnTest,
   addPhoto,
-  createStudio,
+  createFixture,
   getBatch,
   PHOTO_BASE64,
   TODAY,
 } from '../helpers/testDevice';
 
 async function launchBatchForm() {
-  const studio = await createStudio();
-  await launchApp(studio);
+  const fixture = await createFixture();
+  await launchApp(fixture);
   await openBatchForm();
-  return studio;
+  return fixture;
 }
 
 async function launchBatch(overrides, prepare = () => {}) {
-  const studio = await createStudio();
-  const batch = await addBatch(studio, overrides);
-  await prepare(studio, batch);
-  await launchApp(studio);
+  const fixture = await createFixture();
+  const batch = await addBatch(fixture, overrides);
+  await prepare(fixture, batch);
+  await launchApp(fixture);
   await openBatch();
-  return {...studio, batch};
+  return {...fixture, batch};
 }
 
 async function fillBurnTest(hotThrow = '4') {
@@ -183,10 +183,10 @@ describe('batch detail', () => {
   });
 
   test('reopening a complete batch returns it to curing', async () => {
-    const studio = await launchBatch();
+    const fixture = await launchBatch();
     await press('Mark complete');
     await press('Reopen batch');
-    expect((await getBatch(studio, studio.batch)).status).toBe('curing');
+    expect((await getBatch(fixture, fixture.batch)).status).toBe('curing');
   });
 
   test('Pour again scales the recipe to the same count', async () => {
@@ -218,10 +218,10 @@ describe('batch detail', () => {
   });
 
   describe('with a photo', () => {
-    const attachPhoto = async (studio, {id}) =>
-      studio.app.batches.updateBatch({
+    const attachPhoto = async (fixture, {id}) =>
+      fixture.app.batches.updateBatch({
         id,
-        changes: {photoUri: await addPhoto(studio)},
+        changes: {photoUri: await addPhoto(fixture)},
       });
 
     test('opens it full screen', async () => {
@@ -254,11 +254,11 @@ describe('batch list', () => {
   });
 
   test('loads earlier batches at the end of the list', async () => {
-    const studio = await createStudio();
+    const fixture = await createFixture();
     for (let dayCount = 0; dayCount < 35; dayCount++) {
-      await addBatch(studio, {pourDate: addCalendarDays(TODAY, -dayCount)});
+      await addBatch(fixture, {pourDate: addCalendarDays(TODAY, -dayCount)});
     }
-    await launchApp(studio);
+    await launchApp(fixture);
     await openTab('Batches');
     const getList = () => screen.UNSAFE_getAllByType(SectionList).at(-1);
     const countBatches = () =>

@@ -8,7 +8,7 @@ import {
   fillFields,
   getInput,
   launchApp,
-  launchStudio,
+  launchFixture,
   listTexts,
   openRecipe,
   openRecipeForm,
@@ -20,7 +20,7 @@ import {
 import {
   addBatch,
   addLibrary,
-  createStudio,
+  createFixture,
   createTestDevice,
   expireSubscription,
 } from '../helpers/testDevice';
@@ -55,13 +55,13 @@ describe('recipe form', () => {
   });
 
   test('check 5: an 80% margin with a 25% fee shows the error and is not saved', async () => {
-    const studio = await launchStudio();
+    const fixture = await launchFixture();
     await openRecipeForm();
     await fillFields({'Retail margin': '80', 'Payment fee': '25'});
     expectText(MARGIN_MESSAGE);
     await press('Save recipe');
     expectScreen('Edit recipe');
-    expect((await getStoredRecipe(studio)).recipe.retailMarginPct).toBe('60');
+    expect((await getStoredRecipe(fixture)).recipe.retailMarginPct).toBe('60');
   });
 
   test('requires a fragrance when the load is above 0', async () => {
@@ -93,17 +93,20 @@ describe('recipe form', () => {
     expect(getInput('Name')).toHaveDisplayValue('Cedar jar');
   });
 
-  test('explains the load and the margin', async () => {
-    await launchStudio({recipe: {feePct: '0'}});
+  test('explains the load', async () => {
+    await launchFixture({recipe: {feePct: '0'}});
     await openRecipeForm();
-    expectText(
-      '8% of the wax is 7.4% of the candle.',
-      'Price is 2.5 × cost. Margin is not markup.',
-    );
+    expectText('8% of the wax is 7.4% of the candle.');
+  });
+
+  test('explains the margin', async () => {
+    await launchFixture({recipe: {feePct: '0'}});
+    await openRecipeForm();
+    expectText('Price is 2.5 × cost. Margin is not markup.');
   });
 
   test('the footer follows a changed item quantity', async () => {
-    await launchStudio();
+    await launchFixture();
     await openRecipeForm();
     await pressText('Cotton wick');
     await fillFields({'Quantity per candle': '3'});
@@ -112,7 +115,7 @@ describe('recipe form', () => {
   });
 
   test('the footer follows a removed item', async () => {
-    await launchStudio();
+    await launchFixture();
     await openRecipeForm();
     await pressText('Amber jar');
     await press('Remove from recipe');
@@ -120,7 +123,7 @@ describe('recipe form', () => {
   });
 
   test('asks for the quantity of a weighed item', async () => {
-    await launchStudio();
+    await launchFixture();
     await openRecipeForm();
     await pressText('Add item');
     await pressText('Soy container wax');
@@ -130,7 +133,7 @@ describe('recipe form', () => {
   });
 
   test('saves reordered items', async () => {
-    await launchStudio();
+    await launchFixture();
     await openRecipeForm();
     await press('Reorder');
     await press('Move Cotton wick up');
@@ -142,7 +145,7 @@ describe('recipe form', () => {
   });
 
   test('a duplicate has the same price', async () => {
-    await launchStudio();
+    await launchFixture();
     await openRecipeForm();
     await chooseFromMenu('More actions', 'Duplicate');
     await press('Save recipe');
@@ -150,7 +153,7 @@ describe('recipe form', () => {
   });
 
   test('Undo brings back a deleted recipe with its items', async () => {
-    await launchStudio();
+    await launchFixture();
     await openTab('Recipes');
     await swipeToDelete('Cedar amber jar');
     await press('Undo');
@@ -159,19 +162,19 @@ describe('recipe form', () => {
 
   describe('in ounces', () => {
     async function openFormInOunces() {
-      const studio = await launchStudio();
+      const fixture = await launchFixture();
       await openTab('Settings');
       await chooseChip('oz');
       await openRecipeForm();
-      return studio;
+      return fixture;
     }
 
     test('keeps the exact grams of a weight that was not edited', async () => {
-      const studio = await openFormInOunces();
+      const fixture = await openFormInOunces();
       expect(getInput('Fill weight')).toHaveDisplayValue('7.05');
       await fillFields({Name: 'Renamed'});
       await press('Save recipe');
-      expect((await getStoredRecipe(studio)).recipe).toMatchObject({
+      expect((await getStoredRecipe(fixture)).recipe).toMatchObject({
         name: 'Renamed',
         fillWeightG: '200',
       });
@@ -187,10 +190,10 @@ describe('recipe form', () => {
     });
 
     test('stores a typed weight as exact grams', async () => {
-      const studio = await openFormInOunces();
+      const fixture = await openFormInOunces();
       await fillFields({'Fill weight': '8'});
       await press('Save recipe');
-      expect((await getStoredRecipe(studio)).recipe.fillWeightG).toBe(
+      expect((await getStoredRecipe(fixture)).recipe.fillWeightG).toBe(
         '226.796',
       );
     });
@@ -199,7 +202,7 @@ describe('recipe form', () => {
 
 describe('Scale & price', () => {
   test('shows cost, retail and wholesale on the paid tier', async () => {
-    await launchStudio();
+    await launchFixture();
     await openRecipe();
     expectText(
       '$5.87',
@@ -212,13 +215,13 @@ describe('Scale & price', () => {
   });
 
   test('counts paid fields as 0 on the free tier, and says so', async () => {
-    await launchStudio({isPaidTier: false});
+    await launchFixture({isPaidTier: false});
     await openRecipe();
     expectText('$3.87', '$9.67', /excludes labor, overhead and fees/);
   });
 
   test('the stepper recalculates', async () => {
-    await launchStudio();
+    await launchFixture();
     await openRecipe();
     await press('One more candle');
     expectText('2,407.4 g');
@@ -227,7 +230,7 @@ describe('Scale & price', () => {
   test.each(['0', '10001', '2.5'])(
     'a count of %p shows a message and no figures',
     async text => {
-      await launchStudio();
+      await launchFixture();
       await openRecipe();
       await fillFields({Candles: text});
       expectText('Enter a whole number from 1 to 10,000');
@@ -236,15 +239,15 @@ describe('Scale & price', () => {
   );
 
   test('starts at the count of the last batch', async () => {
-    const studio = await createStudio();
-    await addBatch(studio, {plannedCount: 36});
-    await launchApp(studio);
+    const fixture = await createFixture();
+    await addBatch(fixture, {plannedCount: 36});
+    await launchApp(fixture);
     await openRecipe();
     expect(getInput('Candles')).toHaveDisplayValue('36');
   });
 
   test('Show formula expands figures into their inputs', async () => {
-    await launchStudio();
+    await launchFixture();
     await openRecipe();
     await press('Show formula');
     expectText(
@@ -254,19 +257,19 @@ describe('Scale & price', () => {
   });
 
   test('asks for a wholesale margin instead of quoting cost', async () => {
-    await launchStudio({recipe: {wholesaleMarginPct: '0'}});
+    await launchFixture({recipe: {wholesaleMarginPct: '0'}});
     await openRecipe();
     expectText('Set a wholesale margin');
   });
 
   test('a margin saved over a dormant fee blocks the batch after an upgrade', async () => {
-    const studio = await createStudio({recipe: {feePct: '25'}});
-    await expireSubscription(studio);
-    await studio.app.recipes.updateRecipe({
-      id: studio.recipe.id,
+    const fixture = await createFixture({recipe: {feePct: '25'}});
+    await expireSubscription(fixture);
+    await fixture.app.recipes.updateRecipe({
+      id: fixture.recipe.id,
       changes: {retailMarginPct: '80'},
     });
-    await launchApp(studio);
+    await launchApp(fixture);
     await openRecipe();
     await pressText('Unlock with Pro');
     await press(/^Subscribe/);

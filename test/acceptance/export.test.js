@@ -7,23 +7,23 @@ import {
   openTab,
   press,
 } from '../helpers/appDriver';
-import {addBatch, createStudio, TODAY} from '../helpers/testDevice';
+import {addBatch, createFixture, TODAY} from '../helpers/testDevice';
 
 async function launchWithTwoBatches(options) {
-  const studio = await createStudio(options);
-  await addBatch(studio, {plannedCount: 12});
-  await addBatch(studio, {plannedCount: 24, cureDate: TODAY});
-  await launchApp(studio);
+  const fixture = await createFixture(options);
+  await addBatch(fixture, {plannedCount: 12});
+  await addBatch(fixture, {plannedCount: 24, cureDate: TODAY});
+  await launchApp(fixture);
   await openTab('Batches');
-  return studio.services;
+  return fixture.services;
 }
 
 async function launchBatch() {
-  const studio = await createStudio();
-  await addBatch(studio);
-  await launchApp(studio);
+  const fixture = await createFixture();
+  await addBatch(fixture);
+  await launchApp(fixture);
   await openBatch();
-  return studio.services;
+  return fixture.services;
 }
 
 function listPlannedCounts({contents}) {

@@ -5,59 +5,59 @@ import {
   openTab,
   press,
 } from '../helpers/appDriver';
-import {createStudio, listMaterialNames} from '../helpers/testDevice';
+import {createFixture, listMaterialNames} from '../helpers/testDevice';
 
 test('a database that cannot be opened shows an error, and a retry finds every record', async () => {
-  const studio = await createStudio();
-  studio.services.database.state.mode = 'failReads';
-  await launchApp(studio);
+  const fixture = await createFixture();
+  fixture.services.database.state.mode = 'failReads';
+  await launchApp(fixture);
   expectText('Couldn’t open your records');
-  studio.services.database.state.mode = 'normal';
+  fixture.services.database.state.mode = 'normal';
   await press('Try again');
   expectText('Soy container wax');
 });
 
 test('a database from a newer version asks for an update and is left untouched', async () => {
-  const studio = await createStudio();
-  await studio.services.database.executeBatch([
+  const fixture = await createFixture();
+  await fixture.services.database.executeBatch([
     {sql: 'UPDATE schemaVersion SET version = 99'},
   ]);
-  await launchApp(studio);
+  await launchApp(fixture);
   expectText('Update Pourbook');
-  expect(await listMaterialNames(studio)).toHaveLength(4);
+  expect(await listMaterialNames(fixture)).toHaveLength(4);
 });
 
 test('a list that fails to load can be retried', async () => {
-  const studio = await createStudio();
-  await launchApp(studio);
-  studio.services.database.state.mode = 'failReads';
+  const fixture = await createFixture();
+  await launchApp(fixture);
+  fixture.services.database.state.mode = 'failReads';
   await openTab('Recipes');
   expectText('Couldn’t load your recipes');
-  studio.services.database.state.mode = 'normal';
+  fixture.services.database.state.mode = 'normal';
   await press('Try again');
   expectText('Cedar amber jar');
 });
 
 test('a list shows its loading state', async () => {
-  const studio = await createStudio();
-  await launchApp(studio);
-  studio.services.database.state.mode = 'stallReads';
+  const fixture = await createFixture();
+  await launchApp(fixture);
+  fixture.services.database.state.mode = 'stallReads';
   await openTab('Batches');
   expectText('Loading your batches…');
 });
 
 describe('a render error', () => {
   async function crashScreen() {
-    const studio = await createStudio();
+    const fixture = await createFixture();
     const DatePicker = () => {
       throw new Error('DatePicker failed to render');
     };
-    await launchApp({services: {...studio.services, DatePicker}});
+    await launchApp({services: {...fixture.services, DatePicker}});
     await openBatchForm();
     console.error.mockImplementation(() => {});
     await press(/^Pour date/);
     console.error.mockClear();
-    return studio;
+    return fixture;
   }
 
   test('shows the error screen, whose retry reopens the app', async () => {

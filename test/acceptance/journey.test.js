@@ -15,7 +15,7 @@ import {
 } from '../helpers/appDriver';
 import {createTestServices} from '../helpers/testDevice';
 
-const STUDIOS = [
+const SCENARIOS = [
   {
     languageTag: 'en-US',
     weightUnit: 'g',
@@ -89,10 +89,10 @@ async function pourAndTest() {
   await press('Save burn test');
 }
 
-test.each(STUDIOS)(
+test.each(SCENARIOS)(
   'a maker goes from a fresh install to a restored purchase in $languageTag and $weightUnit',
-  async studio => {
-    const {languageTag, weightUnit, texts, expected} = studio;
+  async scenario => {
+    const {languageTag, weightUnit, texts, expected} = scenario;
     const services = await createTestServices({state: {locale: {languageTag}}});
     await launchApp({services});
     await press('Accept');

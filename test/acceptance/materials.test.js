@@ -10,7 +10,7 @@ import {
   fillFields,
   getInput,
   launchApp,
-  launchStudio,
+  launchFixture,
   listTexts,
   openRecipe,
   openTab,
@@ -22,7 +22,7 @@ import {
 } from '../helpers/appDriver';
 import {
   addMaterial,
-  createStudio,
+  createFixture,
   createTestDevice,
   createTestServices,
   listMaterialNames,
@@ -125,7 +125,7 @@ describe('material form', () => {
   );
 
   test('refuses a name that differs only in case and spacing', async () => {
-    await launchStudio();
+    await launchFixture();
     await press('Add material');
     await fillFields({...WAX_TEXTS, Name: ' SOY  container wax'});
     await press('Save material');
@@ -167,7 +167,7 @@ describe('material form', () => {
   });
 
   test('suggests an earlier supplier', async () => {
-    await launchStudio();
+    await launchFixture();
     await press('Add material');
     await fillFields({'Supplier (optional)': 'north'});
     await press('Northfield Wax Co.');
@@ -177,14 +177,14 @@ describe('material form', () => {
   });
 
   test('previews a price change on each recipe before saving', async () => {
-    await launchStudio();
+    await launchFixture();
     await pressText('Soy container wax');
     await fillFields({'Package price': '52'});
     expectText('Cedar amber jar', 'was $3.87', '$4.00', '+3.5%');
   });
 
   test('refuses to switch a used material from pieces to weight, naming the recipe', async () => {
-    await launchStudio();
+    await launchFixture();
     await pressText('Amber jar');
     await chooseFromMenu('Unit: piece', 'kg');
     await press('Save material');
@@ -194,7 +194,7 @@ describe('material form', () => {
   });
 
   test('duplicates a material', async () => {
-    await launchStudio();
+    await launchFixture();
     await pressText('Amber jar');
     await chooseFromMenu('More actions', 'Duplicate');
     await press('Save material');
@@ -245,9 +245,9 @@ describe('material list', () => {
     /^(Soy container wax|Cedar & smoke|Amber jar|Cotton wick|Crème wax)$/;
 
   async function launchWithSecondWax() {
-    const studio = await createStudio();
-    await addMaterial(studio, {name: 'Crème wax', packagePrice: '90'});
-    await launchApp(studio);
+    const fixture = await createFixture();
+    await addMaterial(fixture, {name: 'Crème wax', packagePrice: '90'});
+    await launchApp(fixture);
   }
 
   test.each([
@@ -261,14 +261,14 @@ describe('material list', () => {
   });
 
   test('a search without results offers the whole list', async () => {
-    await launchStudio();
+    await launchFixture();
     await fillFields({'Search name or supplier': '%'});
     await press('Show all materials');
     expect(listTexts(MATERIAL_NAMES)).toHaveLength(4);
   });
 
   test('a chip filters by category', async () => {
-    await launchStudio();
+    await launchFixture();
     await chooseChip('Wicks');
     expect(listTexts(MATERIAL_NAMES)).toEqual(['Cotton wick']);
   });
@@ -291,15 +291,15 @@ describe('material list', () => {
   });
 
   test('deleting a used material lists its recipes and can be cancelled', async () => {
-    const studio = await launchStudio();
+    const fixture = await launchFixture();
     await swipeToDelete('Amber jar');
     expectText('• Cedar amber jar');
     await press('Cancel');
-    expect(await listMaterialNames(studio)).toContain('Amber jar');
+    expect(await listMaterialNames(fixture)).toContain('Amber jar');
   });
 
   test('a recipe whose material was deleted names it and shows no price', async () => {
-    await launchStudio();
+    await launchFixture();
     await pressText('Cedar & smoke');
     await chooseFromMenu('More actions', 'Delete');
     await press('Delete');

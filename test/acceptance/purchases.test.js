@@ -23,7 +23,7 @@ import {
   addMaterial,
   addMaterials,
   addRecipe,
-  createStudio,
+  createFixture,
   createTestDevice,
   expireSubscription,
 } from '../helpers/testDevice';
@@ -58,9 +58,9 @@ describe('free limits', () => {
   });
 
   test('a purchase from a picker continues to the material form and back to the recipe', async () => {
-    const studio = await createStudio({isPaidTier: false});
-    await addMaterial(studio, {name: 'Fifth'});
-    await launchApp(studio);
+    const fixture = await createFixture({isPaidTier: false});
+    await addMaterial(fixture, {name: 'Fifth'});
+    await launchApp(fixture);
     await openRecipeForm();
     await press(/^Wax:/);
     await press('New material');
@@ -73,16 +73,16 @@ describe('free limits', () => {
   });
 
   test('a third recipe opens the paywall', async () => {
-    const studio = await createStudio({isPaidTier: false});
-    await addRecipe(studio, studio.library, {name: 'Second'});
-    await launchApp(studio);
+    const fixture = await createFixture({isPaidTier: false});
+    await addRecipe(fixture, fixture.library, {name: 'Second'});
+    await launchApp(fixture);
     await openTab('Recipes');
     await press('Add recipe');
     expectText('You’ve used your 2 free recipes.');
   });
 
   test('buying from a lock unlocks the cost controls and keeps the input', async () => {
-    await launchApp(await createStudio({isPaidTier: false}));
+    await launchApp(await createFixture({isPaidTier: false}));
     await openRecipeForm();
     await fillFields({Name: 'Renamed'});
     await press('Labor, locked');
@@ -175,11 +175,11 @@ describe('paywall', () => {
 
 describe('entitlement', () => {
   test('check 11: after a reinstall, Restore activates a lifetime purchase and export buttons appear', async () => {
-    const studio = await createStudio({isPaidTier: false});
-    await addBatch(studio);
-    studio.services.billing.grantPurchase(PRODUCT_IDS.lifetime);
-    studio.services.billing.simulateReinstall();
-    await launchApp(studio);
+    const fixture = await createFixture({isPaidTier: false});
+    await addBatch(fixture);
+    fixture.services.billing.grantPurchase(PRODUCT_IDS.lifetime);
+    fixture.services.billing.simulateReinstall();
+    await launchApp(fixture);
     await openTab('Settings');
     expectText('Free plan');
     await pressText('Restore purchases');
@@ -202,26 +202,26 @@ describe('entitlement', () => {
 });
 
 describe('margin insights', () => {
-  async function openInsights(studio) {
-    await launchApp(studio);
+  async function openInsights(fixture) {
+    await launchApp(fixture);
     await openTab('Batches');
     await press('Margin insights');
   }
 
   test('flags 11 of 12, and not a batch that yields its plan', async () => {
-    const studio = await createStudio();
-    await addBatch(studio, {actualYield: 11});
-    await addBatch(studio, {actualYield: 12});
-    await openInsights(studio);
+    const fixture = await createFixture();
+    await addBatch(fixture, {actualYield: 11});
+    await addBatch(fixture, {actualYield: 12});
+    await openInsights(fixture);
     expectText('1 of 2 batches', '3.2 points below target', 'On target · 60%');
   });
 
   test('ranks costs only within a currency', async () => {
-    const studio = await createStudio();
-    await addBatch(studio);
-    await studio.app.settings.chooseSetting({name: 'currency', value: 'EUR'});
-    await addBatch(studio, {plannedCount: 24});
-    await openInsights(studio);
+    const fixture = await createFixture();
+    await addBatch(fixture);
+    await fixture.app.settings.chooseSetting({name: 'currency', value: 'EUR'});
+    await addBatch(fixture, {plannedCount: 24});
+    await openInsights(fixture);
     await chooseChip('Highest cost');
     expect(listTexts(/^Saved in|each$/)).toEqual([
       'Saved in EUR',
@@ -232,17 +232,17 @@ describe('margin insights', () => {
   });
 
   test('a row opens its batch', async () => {
-    const studio = await createStudio();
-    await addBatch(studio);
-    await openInsights(studio);
+    const fixture = await createFixture();
+    await addBatch(fixture);
+    await openInsights(fixture);
     await pressText('Cedar amber jar');
     expectText('Burn tests');
   });
 
   test('is locked on the free tier until a purchase', async () => {
-    const studio = await createStudio();
-    await expireSubscription(studio);
-    await openInsights(studio);
+    const fixture = await createFixture();
+    await expireSubscription(fixture);
+    await openInsights(fixture);
     await press('Unlock with Pro');
     await press(/^Subscribe/);
     expectText('No batches to compare yet');

@@ -12,30 +12,30 @@ import {
   returnToForeground,
   runExternally,
 } from '../helpers/appDriver';
-import {addBatch, createStudio, listScheduled} from '../helpers/testDevice';
+import {addBatch, createFixture, listScheduled} from '../helpers/testDevice';
 
 const DENIED_HINT = /^Notifications are off for Pourbook/;
 
 async function launchBatchForm(notifications) {
-  const studio = await createStudio({state: {notifications}});
-  await launchApp(studio);
+  const fixture = await createFixture({state: {notifications}});
+  await launchApp(fixture);
   await openBatchForm();
-  return studio;
+  return fixture;
 }
 
 const getToggle = name => screen.getByRole('switch', {name});
 
 test('check 7: a cure date of tomorrow schedules 09:00 tomorrow, and deleting the batch removes it', async () => {
-  const studio = await launchBatchForm();
+  const fixture = await launchBatchForm();
   await chooseDate('Cure date', '2027-01-12');
   await press('Cure reminder', 'switch');
   await press('Save batch');
   expect(
-    listScheduled(studio).map(({timestamp}) => new Date(timestamp)),
+    listScheduled(fixture).map(({timestamp}) => new Date(timestamp)),
   ).toEqual([new Date(2027, 0, 12, 9)]);
   await chooseFromMenu('More actions', 'Delete batch');
   await press('Delete');
-  expect(listScheduled(studio)).toEqual([]);
+  expect(listScheduled(fixture)).toEqual([]);
 });
 
 test('check 8: denying notifications disables the toggles and shows the hint', async () => {
@@ -73,39 +73,39 @@ test('a scheduling failure says so and keeps the batch', async () => {
 });
 
 test('tapping a reminder opens its batch', async () => {
-  const studio = await createStudio();
-  const batch = await addBatch(studio, {plannedCount: 7});
-  await launchApp(studio);
+  const fixture = await createFixture();
+  const batch = await addBatch(fixture, {plannedCount: 7});
+  await launchApp(fixture);
   await runExternally(() =>
-    studio.services.notifications.pressNotification(batch.id),
+    fixture.services.notifications.pressNotification(batch.id),
   );
   expectText('7 planned');
 });
 
 test('tapping a reminder opens its batch from a cold start', async () => {
-  const studio = await createStudio();
-  const batch = await addBatch(studio, {plannedCount: 7});
-  studio.services.notifications.pressNotification(batch.id);
-  await launchApp(studio);
+  const fixture = await createFixture();
+  const batch = await addBatch(fixture, {plannedCount: 7});
+  fixture.services.notifications.pressNotification(batch.id);
+  await launchApp(fixture);
   expectText('7 planned');
 });
 
 test('tapping the reminder of a deleted batch says that it is gone', async () => {
-  const studio = await createStudio();
-  studio.services.notifications.pressNotification('deleted-batch');
-  await launchApp(studio);
+  const fixture = await createFixture();
+  fixture.services.notifications.pressNotification('deleted-batch');
+  await launchApp(fixture);
   expectText('No longer here');
 });
 
 test('tapping a reminder keeps the input of an open form', async () => {
-  const studio = await createStudio();
-  const batch = await addBatch(studio);
-  await launchApp(studio);
+  const fixture = await createFixture();
+  const batch = await addBatch(fixture);
+  await launchApp(fixture);
   await openBatch();
   await press('Edit batch');
   await fillFields({Notes: 'Half written'});
   await runExternally(() =>
-    studio.services.notifications.pressNotification(batch.id),
+    fixture.services.notifications.pressNotification(batch.id),
   );
   await press('Back');
   expect(getInput('Notes')).toHaveDisplayValue('Half written');

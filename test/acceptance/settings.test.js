@@ -11,14 +11,14 @@ import {
   pressText,
   restartApp,
 } from '../helpers/appDriver';
-import {addBatch, createStudio} from '../helpers/testDevice';
+import {addBatch, createFixture} from '../helpers/testDevice';
 
 async function launchSettings(options) {
-  const studio = await createStudio(options);
-  await addBatch(studio);
-  await launchApp(studio);
+  const fixture = await createFixture(options);
+  await addBatch(fixture);
+  await launchApp(fixture);
   await openTab('Settings');
-  return studio;
+  return fixture;
 }
 
 async function chooseEuro() {
@@ -28,9 +28,9 @@ async function chooseEuro() {
 }
 
 test('a new currency relabels amounts without converting them, after a restart too', async () => {
-  const studio = await launchSettings();
+  const fixture = await launchSettings();
   await chooseEuro();
-  await restartApp(studio);
+  await restartApp(fixture);
   expectText('Wax · €45.00 for 10 kg');
 });
 

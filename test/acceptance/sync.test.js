@@ -19,7 +19,7 @@ import {
 import {
   addLibrary,
   addMaterial,
-  createStudio,
+  createFixture,
   createTestDevice,
 } from '../helpers/testDevice';
 
@@ -30,10 +30,10 @@ function listCloudNames(device, type) {
 }
 
 async function launchSettings(syncTransport) {
-  const studio = await createStudio({state: {syncTransport}});
-  await launchApp(studio);
+  const fixture = await createFixture({state: {syncTransport}});
+  await launchApp(fixture);
   await openTab('Settings');
-  return studio;
+  return fixture;
 }
 
 test('check 10: a recipe saved in airplane mode is pending, then uploads when back online', async () => {
@@ -88,18 +88,18 @@ test('a failed run is retried by itself', async () => {
 });
 
 test('nothing is uploaded while the switch is off', async () => {
-  const studio = await launchSettings();
+  const fixture = await launchSettings();
   await press('Sync with your private cloud', 'switch');
-  await addMaterial(studio, {name: 'Beeswax'});
+  await addMaterial(fixture, {name: 'Beeswax'});
   await returnToForeground();
   expectText('Off');
-  expect(listCloudNames(studio, 'material')).not.toContain('Beeswax');
+  expect(listCloudNames(fixture, 'material')).not.toContain('Beeswax');
 });
 
 test('a list shows what arrives from another device', async () => {
-  const studio = await createStudio();
-  await launchApp(studio);
-  const peer = await createPeerDevice(studio);
+  const fixture = await createFixture();
+  await launchApp(fixture);
+  const peer = await createPeerDevice(fixture);
   await addMaterial(peer, {name: 'Beeswax'});
   await syncDevice(peer);
   await returnToForeground();
@@ -107,14 +107,14 @@ test('a list shows what arrives from another device', async () => {
 });
 
 test('an open form keeps its input, and its save keeps a field that arrived meanwhile', async () => {
-  const studio = await createStudio();
-  const peer = await createPeerDevice(studio);
-  await syncInOrder(studio, peer);
-  await launchApp(studio);
+  const fixture = await createFixture();
+  const peer = await createPeerDevice(fixture);
+  await syncInOrder(fixture, peer);
+  await launchApp(fixture);
   await pressText('Soy container wax');
   await fillFields({Name: 'Soy 464'});
   await peer.app.materials.updateMaterial({
-    id: studio.library.wax.id,
+    id: fixture.library.wax.id,
     changes: {packagePrice: '50'},
   });
   await syncDevice(peer);

@@ -99,9 +99,13 @@ export function describeSyncTransportContract(createHarness) {
     ]);
   });
 
-  test('an asset can be read and listed', async () => {
+  test('an asset can be read', async () => {
     await transport.putAsset('photos/a.jpg', 'AAEC');
     expect(await transport.getAsset('photos/a.jpg')).toBe('AAEC');
+  });
+
+  test('an asset is listed with the time it was stored', async () => {
+    await transport.putAsset('photos/a.jpg', 'AAEC');
     expect(await transport.listAssets()).toEqual([
       {id: 'photos/a.jpg', storedAt: TIMESTAMP},
     ]);

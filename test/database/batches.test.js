@@ -4,27 +4,27 @@ import {getDisplayStatus} from '../../src/domain/batchStatus';
 import {
   addBatch,
   addBurnTest,
-  createStudio,
+  createFixture,
   TODAY,
 } from '../helpers/testDevice';
 
 /** Adds a batch for each combination of cure date, burn test and completion. */
 async function createEveryStatus() {
-  const studio = await createStudio();
+  const fixture = await createFixture();
   for (const cureDate of [TODAY, '2027-01-12', '2027-01-25']) {
     for (const burnTestState of ['none', 'live', 'deleted']) {
       for (const isComplete of [false, true]) {
-        const batch = await addBatch(studio, {cureDate});
+        const batch = await addBatch(fixture, {cureDate});
         const burnTest =
-          burnTestState !== 'none' && (await addBurnTest(studio, batch));
+          burnTestState !== 'none' && (await addBurnTest(fixture, batch));
         if (burnTestState === 'deleted') {
-          await studio.app.burnTests.deleteBurnTest(burnTest.id);
+          await fixture.app.burnTests.deleteBurnTest(burnTest.id);
         }
-        await studio.app.batches.setBatchComplete({id: batch.id, isComplete});
+        await fixture.app.batches.setBatchComplete({id: batch.id, isComplete});
       }
     }
   }
-  return studio.services.database;
+  return fixture.services.database;
 }
 
 test.each([TODAY, '2027-01-12', '2027-02-01'])(
@@ -43,7 +43,7 @@ test.each([TODAY, '2027-01-12', '2027-02-01'])(
 );
 
 test('pages run newest first, by pour date and then creation time', async () => {
-  const studio = await createStudio();
+  const fixture = await createFixture();
   const pourDates = [
     '2027-01-05',
     '2027-01-09',
@@ -52,12 +52,12 @@ test('pages run newest first, by pour date and then creation time', async () => 
     '2027-01-05',
   ];
   for (const [index, pourDate] of pourDates.entries()) {
-    await addBatch(studio, {pourDate, plannedCount: index + 1});
+    await addBatch(fixture, {pourDate, plannedCount: index + 1});
   }
   const pages = [];
   let cursor = null;
   do {
-    const page = await selectBatchPage(studio.services.database, {
+    const page = await selectBatchPage(fixture.services.database, {
       status: 'all',
       cursor,
       limit: 2,
@@ -69,8 +69,8 @@ test('pages run newest first, by pour date and then creation time', async () => 
 });
 
 test('a page holds no snapshot', async () => {
-  const studio = await createStudio();
-  await addBatch(studio);
-  const {batches} = await studio.app.batches.listBatchPage({status: 'all'});
+  const fixture = await createFixture();
+  await addBatch(fixture);
+  const {batches} = await fixture.app.batches.listBatchPage({status: 'all'});
   expect(batches[0]).not.toHaveProperty('snapshot');
 });

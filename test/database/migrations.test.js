@@ -4,7 +4,7 @@ import {
 } from '../../src/database/migrations/migrateDatabase';
 import {selectSyncState} from '../../src/database/queries/syncState';
 import {readAllRows, syncDevice} from '../helpers/syncHelpers';
-import {addBatch, createStudio} from '../helpers/testDevice';
+import {addBatch, createFixture} from '../helpers/testDevice';
 
 const ADD_TABLE = 'CREATE TABLE suppliers (id TEXT)';
 
@@ -16,15 +16,18 @@ async function readSchema(database) {
 }
 
 test('a later migration keeps every record', async () => {
-  const studio = await createStudio();
-  await addBatch(studio);
-  const rows = await readAllRows(studio);
-  await migrateDatabase(studio.services.database, [...MIGRATIONS, [ADD_TABLE]]);
-  expect(await readAllRows(studio)).toEqual(rows);
+  const fixture = await createFixture();
+  await addBatch(fixture);
+  const rows = await readAllRows(fixture);
+  await migrateDatabase(fixture.services.database, [
+    ...MIGRATIONS,
+    [ADD_TABLE],
+  ]);
+  expect(await readAllRows(fixture)).toEqual(rows);
 });
 
 test('a failed migration changes neither the schema nor its version', async () => {
-  const {database} = (await createStudio()).services;
+  const {database} = (await createFixture()).services;
   const schema = await readSchema(database);
   await expect(
     migrateDatabase(database, [...MIGRATIONS, [ADD_TABLE, 'NOT SQL']]),
@@ -33,16 +36,16 @@ test('a failed migration changes neither the schema nor its version', async () =
 });
 
 test('a migration resets the sync cursor', async () => {
-  const studio = await createStudio();
-  const {database} = studio.services;
-  await syncDevice(studio);
+  const fixture = await createFixture();
+  const {database} = fixture.services;
+  await syncDevice(fixture);
   expect((await selectSyncState(database)).cursor).not.toBeNull();
   await migrateDatabase(database, [...MIGRATIONS, [ADD_TABLE]]);
   expect((await selectSyncState(database)).cursor).toBeNull();
 });
 
 test('a newer schema is refused', async () => {
-  const {database} = (await createStudio()).services;
+  const {database} = (await createFixture()).services;
   await expect(migrateDatabase(database, [])).rejects.toMatchObject({
     code: 'databaseTooNew',
   });

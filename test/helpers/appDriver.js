@@ -7,7 +7,7 @@ import {
 } from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {App} from '../../src/App';
-import {createStudio} from './testDevice';
+import {createFixture} from './testDevice';
 
 const PHONE_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
@@ -45,10 +45,10 @@ export async function launchApp({services}) {
   await advanceTime();
 }
 
-export async function launchStudio(options) {
-  const studio = await createStudio(options);
-  await launchApp(studio);
-  return studio;
+export async function launchFixture(options) {
+  const fixture = await createFixture(options);
+  await launchApp(fixture);
+  return fixture;
 }
 
 export async function restartApp(device) {

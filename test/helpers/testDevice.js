@@ -107,7 +107,10 @@ export function addRecipe({app}, {wax, fragrance, jar, wick}, overrides) {
 }
 
 /** Returns a test device with the four materials of addLibrary and the recipe of addRecipe. */
-export async function createStudio({recipe: recipeOverrides, ...options} = {}) {
+export async function createFixture({
+  recipe: recipeOverrides,
+  ...options
+} = {}) {
   const device = await createTestDevice(options);
   const library = await addLibrary(device);
   return {

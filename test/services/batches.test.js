@@ -3,7 +3,7 @@ import {readAllRows} from '../helpers/syncHelpers';
 import {
   addBatch,
   addBurnTest,
-  createStudio,
+  createFixture,
   expireSubscription,
   getBatch,
   TODAY,
@@ -40,30 +40,32 @@ test.each([
   ],
   ['the tier lapses', expireSubscription],
 ])('a batch is unchanged after %s', async (_, applyChange) => {
-  const studio = await createStudio();
-  const batch = await addBatch(studio);
-  const savedBatch = await getBatch(studio, batch);
-  await applyChange(studio);
-  expect(await getBatch(studio, batch)).toEqual(savedBatch);
+  const fixture = await createFixture();
+  const batch = await addBatch(fixture);
+  const savedBatch = await getBatch(fixture, batch);
+  await applyChange(fixture);
+  expect(await getBatch(fixture, batch)).toEqual(savedBatch);
 });
 
 test('an edit cannot change the planned count', async () => {
-  const studio = await createStudio();
-  const batch = await addBatch(studio);
-  await studio.app.batches.updateBatch({
+  const fixture = await createFixture();
+  const batch = await addBatch(fixture);
+  await fixture.app.batches.updateBatch({
     id: batch.id,
     changes: {plannedCount: 99, actualYield: 0},
   });
-  expect(await getBatch(studio, batch)).toMatchObject({
+  expect(await getBatch(fixture, batch)).toMatchObject({
     plannedCount: 12,
     actualYield: 0,
   });
 });
 
 test('a recipe with a missing material cannot be saved as a batch', async () => {
-  const studio = await createStudio();
-  await studio.app.materials.deleteMaterial(studio.library.jar.id);
-  await expect(addBatch(studio)).rejects.toMatchObject({code: 'invalidRecipe'});
+  const fixture = await createFixture();
+  await fixture.app.materials.deleteMaterial(fixture.library.jar.id);
+  await expect(addBatch(fixture)).rejects.toMatchObject({
+    code: 'invalidRecipe',
+  });
 });
 
 test.each([
@@ -72,35 +74,35 @@ test.each([
 ])(
   'a new batch with cure date %s is stored as %s',
   async (cureDate, status) => {
-    const studio = await createStudio();
+    const fixture = await createFixture();
     expect(
-      await getBatch(studio, await addBatch(studio, {cureDate})),
+      await getBatch(fixture, await addBatch(fixture, {cureDate})),
     ).toMatchObject({status});
   },
 );
 
 test('a poured batch becomes curing when its cure date moves to the future', async () => {
-  const studio = await createStudio();
-  const batch = await addBatch(studio, {cureDate: TODAY});
-  await studio.app.batches.updateBatch({
+  const fixture = await createFixture();
+  const batch = await addBatch(fixture, {cureDate: TODAY});
+  await fixture.app.batches.updateBatch({
     id: batch.id,
     changes: {cureDate: '2027-02-01'},
   });
-  expect((await getBatch(studio, batch)).status).toBe('curing');
+  expect((await getBatch(fixture, batch)).status).toBe('curing');
 });
 
 test('a burn test does not write its batch', async () => {
-  const studio = await createStudio();
-  const batch = await addBatch(studio);
-  const rows = await readAllRows(studio);
-  await addBurnTest(studio, batch);
-  expect(await readAllRows(studio)).toMatchObject(rows);
+  const fixture = await createFixture();
+  const batch = await addBatch(fixture);
+  const rows = await readAllRows(fixture);
+  await addBurnTest(fixture, batch);
+  expect(await readAllRows(fixture)).toMatchObject(rows);
 });
 
 test('today’s price is not offered in another currency', async () => {
-  const studio = await createStudio();
-  const {batch, currentMaterials} = await studio.app.batches.getBatchDetail(
-    (await addBatch(studio)).id,
+  const fixture = await createFixture();
+  const {batch, currentMaterials} = await fixture.app.batches.getBatchDetail(
+    (await addBatch(fixture)).id,
   );
   expect(repriceSnapshot(batch.snapshot, currentMaterials, 'EUR')).toBeNull();
 });

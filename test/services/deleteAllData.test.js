@@ -12,28 +12,28 @@ import {
   addBurnTest,
   addMaterial,
   addPhoto,
-  createStudio,
+  createFixture,
   listMaterialNames,
   listScheduled,
   startApplication,
 } from '../helpers/testDevice';
 
-async function createFullStudio() {
-  const studio = await createStudio({
+async function createFullFixture() {
+  const fixture = await createFixture({
     state: {notifications: {permission: 'granted'}},
   });
-  const batch = await addBatch(studio, {
-    photoUri: await addPhoto(studio),
+  const batch = await addBatch(fixture, {
+    photoUri: await addPhoto(fixture),
     hasCureReminder: true,
   });
-  await addBurnTest(studio, batch);
-  await studio.app.exporter.createExportFile({
+  await addBurnTest(fixture, batch);
+  await fixture.app.exporter.createExportFile({
     kind: 'batchPdf',
     batchId: batch.id,
   });
-  await studio.app.settings.chooseSetting({name: 'currency', value: 'EUR'});
-  await syncDevice(studio);
-  return studio;
+  await fixture.app.settings.chooseSetting({name: 'currency', value: 'EUR'});
+  await syncDevice(fixture);
+  return fixture;
 }
 
 function listCloudContents(device, accountId) {
@@ -49,22 +49,21 @@ function listCloudContents(device, accountId) {
 
 describe.each([true, false])('with includeCloud %p', includeCloud => {
   test('removes photos, exported files and reminders', async () => {
-    const studio = await createFullStudio();
+    const fixture = await createFullFixture();
     expect([
-      Object.keys(studio.services.fileSystem.state).length,
-      listScheduled(studio).length,
+      Object.keys(fixture.services.fileSystem.state).length,
+      listScheduled(fixture).length,
     ]).toEqual([2, 1]);
-    await studio.app.deleteAllData({includeCloud});
-    expect([studio.services.fileSystem.state, listScheduled(studio)]).toEqual([
-      {},
-      [],
-    ]);
+    await fixture.app.deleteAllData({includeCloud});
+    expect([fixture.services.fileSystem.state, listScheduled(fixture)]).toEqual(
+      [{}, []],
+    );
   });
 
   test('keeps the purchase and the settings', async () => {
-    const studio = await createFullStudio();
-    await studio.app.deleteAllData({includeCloud});
-    const app = await startApplication(studio.services);
+    const fixture = await createFullFixture();
+    await fixture.app.deleteAllData({includeCloud});
+    const app = await startApplication(fixture.services);
     expect([
       app.entitlement.isPaidTier(),
       app.settings.getSettings().currency,
@@ -74,17 +73,17 @@ describe.each([true, false])('with includeCloud %p', includeCloud => {
 
 describe('on this device only', () => {
   test('leaves no row, not even a tombstone', async () => {
-    const studio = await createFullStudio();
-    await studio.app.deleteAllData({includeCloud: false});
-    expect(await readAllRows(studio)).toEqual({});
+    const fixture = await createFullFixture();
+    await fixture.app.deleteAllData({includeCloud: false});
+    expect(await readAllRows(fixture)).toEqual({});
   });
 
   test('a later sync brings back what the cloud holds', async () => {
-    const studio = await createFullStudio();
-    await syncDevice(studio);
-    await studio.app.deleteAllData({includeCloud: false});
-    await syncDevice(studio);
-    expect(await listMaterialNames(studio)).toHaveLength(4);
+    const fixture = await createFullFixture();
+    await syncDevice(fixture);
+    await fixture.app.deleteAllData({includeCloud: false});
+    await syncDevice(fixture);
+    expect(await listMaterialNames(fixture)).toHaveLength(4);
   });
 });
 
@@ -92,9 +91,9 @@ describe('with the cloud', () => {
   const deleteEverywhere = ({app}) => app.deleteAllData({includeCloud: true});
 
   test('local tombstones have no contents', async () => {
-    const studio = await createFullStudio();
-    await deleteEverywhere(studio);
-    const storedColumns = Object.values(await readAllRows(studio)).flatMap(
+    const fixture = await createFullFixture();
+    await deleteEverywhere(fixture);
+    const storedColumns = Object.values(await readAllRows(fixture)).flatMap(
       row => Object.keys(row).filter(column => row[column] !== null),
     );
     expect([...new Set(storedColumns)]).toEqual([
@@ -107,54 +106,54 @@ describe('with the cloud', () => {
   });
 
   test('erases unpulled records and photos, even from a device whose clock is ahead', async () => {
-    const studio = await createFullStudio();
-    const peer = await createPeerDevice(studio);
+    const fixture = await createFullFixture();
+    const peer = await createPeerDevice(fixture);
     advanceHours(peer, 500);
     await syncDevice(peer);
-    await addBatch({...studio, ...peer}, {photoUri: await addPhoto(peer)});
+    await addBatch({...fixture, ...peer}, {photoUri: await addPhoto(peer)});
     await syncDevice(peer);
-    advanceHours(studio, 1);
-    await deleteEverywhere(studio);
-    await syncInOrder(studio, peer);
-    expect(listCloudContents(studio)).toEqual([]);
+    advanceHours(fixture, 1);
+    await deleteEverywhere(fixture);
+    await syncInOrder(fixture, peer);
+    expect(listCloudContents(fixture)).toEqual([]);
     expect(
       (await peer.app.batches.listBatchPage({status: 'all'})).batches,
     ).toEqual([]);
   });
 
   test('an offline request survives a restart, and spares what was saved after it', async () => {
-    const studio = await createFullStudio();
-    const peer = await createPeerDevice(studio);
+    const fixture = await createFullFixture();
+    const peer = await createPeerDevice(fixture);
     await addMaterial(peer, {name: 'Before'});
     await syncDevice(peer);
-    advanceHours(studio, 1);
-    await deleteEverywhere(studio);
-    advanceHours(studio, 1);
+    advanceHours(fixture, 1);
+    await deleteEverywhere(fixture);
+    advanceHours(fixture, 1);
     await addMaterial(peer, {name: 'After'});
     await syncDevice(peer);
-    await syncDevice({app: await startApplication(studio.services)});
-    expect(listCloudContents(studio)).toEqual(['After']);
+    await syncDevice({app: await startApplication(fixture.services)});
+    expect(listCloudContents(fixture)).toEqual(['After']);
   });
 
   test('a retry after the clock went back spares a record saved since', async () => {
-    const studio = await createFullStudio();
-    advanceHours(studio, 1);
-    await deleteEverywhere(studio);
-    await addMaterial(studio, {name: 'Fresh start'});
+    const fixture = await createFullFixture();
+    advanceHours(fixture, 1);
+    await deleteEverywhere(fixture);
+    await addMaterial(fixture, {name: 'Fresh start'});
     jest
-      .spyOn(studio.services.syncTransport, 'listAssets')
+      .spyOn(fixture.services.syncTransport, 'listAssets')
       .mockRejectedValueOnce(new Error('timeout'));
-    await syncDevice(studio);
-    advanceHours(studio, -5);
-    await syncDevice(studio);
-    expect(listCloudContents(studio)).toEqual(['Fresh start']);
+    await syncDevice(fixture);
+    advanceHours(fixture, -5);
+    await syncDevice(fixture);
+    expect(listCloudContents(fixture)).toEqual(['Fresh start']);
   });
 
   test('a pull in progress does not bring records back', async () => {
-    const studio = await createFullStudio();
-    const peer = await createPeerDevice(studio);
+    const fixture = await createFullFixture();
+    const peer = await createPeerDevice(fixture);
     runBeforeNextCall(peer, 'pull', () => {
-      advanceHours(studio, 1);
+      advanceHours(fixture, 1);
       return deleteEverywhere(peer);
     });
     await syncDevice(peer);
@@ -162,16 +161,16 @@ describe('with the cloud', () => {
   });
 
   test('the request does not erase a different account', async () => {
-    const studio = await createFullStudio();
-    const stranger = await createPeerDevice(studio, {
+    const fixture = await createFullFixture();
+    const otherAccountDevice = await createPeerDevice(fixture, {
       state: {syncTransport: {accountId: 'account-2'}},
     });
-    await addMaterial(stranger, {name: 'Theirs'});
-    await syncDevice(stranger);
-    advanceHours(studio, 1);
-    await deleteEverywhere(studio);
-    studio.services.syncTransport.state.accountId = 'account-2';
-    await syncDevice(studio);
-    expect(listCloudContents(studio, 'account-2')).toEqual(['Theirs']);
+    await addMaterial(otherAccountDevice, {name: 'Theirs'});
+    await syncDevice(otherAccountDevice);
+    advanceHours(fixture, 1);
+    await deleteEverywhere(fixture);
+    fixture.services.syncTransport.state.accountId = 'account-2';
+    await syncDevice(fixture);
+    expect(listCloudContents(fixture, 'account-2')).toEqual(['Theirs']);
   });
 });

@@ -4,7 +4,7 @@ import {
   addBatch,
   addBurnTest,
   addPhoto,
-  createStudio,
+  createFixture,
   expireSubscription,
   PHOTO_BASE64,
 } from '../helpers/testDevice';
@@ -20,16 +20,16 @@ async function exportCsv({
   weightUnit = 'g',
   ...batchFields
 } = {}) {
-  const studio = await createStudio({
+  const fixture = await createFixture({
     recipe: {name},
     state: {locale: {languageTag}},
   });
-  await studio.app.settings.chooseSetting({
+  await fixture.app.settings.chooseSetting({
     name: 'weightUnit',
     value: weightUnit,
   });
-  await addBurnTest(studio, await addBatch(studio, batchFields));
-  const text = await readExport(studio, {kind: 'listCsv', status: 'all'});
+  await addBurnTest(fixture, await addBatch(fixture, batchFields));
+  const text = await readExport(fixture, {kind: 'listCsv', status: 'all'});
   const [row] = Papa.parse(text, {
     header: true,
     delimiter: languageTag === 'de-DE' ? ';' : ',',
@@ -118,28 +118,28 @@ describe('CSV', () => {
   );
 
   test('is refused on the free tier', async () => {
-    const studio = await createStudio();
-    await expireSubscription(studio);
+    const fixture = await createFixture();
+    await expireSubscription(fixture);
     await expect(
-      readExport(studio, {kind: 'listCsv', status: 'all'}),
+      readExport(fixture, {kind: 'listCsv', status: 'all'}),
     ).rejects.toMatchObject({code: 'paidTierRequired'});
   });
 });
 
 describe('PDF', () => {
   async function exportHtml(text, prepare = () => {}) {
-    const studio = await createStudio({recipe: {name: text}});
-    await studio.app.materials.updateMaterial({
-      id: studio.library.wax.id,
+    const fixture = await createFixture({recipe: {name: text}});
+    await fixture.app.materials.updateMaterial({
+      id: fixture.library.wax.id,
       changes: {name: text},
     });
-    const batch = await addBatch(studio, {
+    const batch = await addBatch(fixture, {
       notes: text,
-      photoUri: await addPhoto(studio),
+      photoUri: await addPhoto(fixture),
     });
-    await addBurnTest(studio, batch, {notes: text, hotThrow: 0});
-    await prepare(studio);
-    return readExport(studio, {kind: 'batchPdf', batchId: batch.id});
+    await addBurnTest(fixture, batch, {notes: text, hotThrow: 0});
+    await prepare(fixture);
+    return readExport(fixture, {kind: 'batchPdf', batchId: batch.id});
   }
 
   test.each([
@@ -168,10 +168,12 @@ describe('PDF', () => {
   });
 
   test('a name cannot lead the file out of the export directory', async () => {
-    const studio = await createStudio({recipe: {name: '../../Crème: 50% #1'}});
-    const {path} = await studio.app.exporter.createExportFile({
+    const fixture = await createFixture({
+      recipe: {name: '../../Crème: 50% #1'},
+    });
+    const {path} = await fixture.app.exporter.createExportFile({
       kind: 'batchPdf',
-      batchId: (await addBatch(studio)).id,
+      batchId: (await addBatch(fixture)).id,
     });
     expect(path).toBe('/cache/exports/Crème-50-1-2027-01-11.pdf');
   });

@@ -4,7 +4,7 @@ import {
   addMaterial,
   addMaterials,
   addRecipe,
-  createStudio,
+  createFixture,
   createTestDevice,
   expireSubscription,
   listMaterialNames,
@@ -52,7 +52,7 @@ describe('materials', () => {
   });
 
   test('a recipe’s wax cannot leave its category', async () => {
-    const {app, library} = await createStudio();
+    const {app, library} = await createFixture();
     await expect(
       app.materials.updateMaterial({
         id: library.wax.id,
@@ -78,7 +78,7 @@ describe('materials', () => {
   });
 
   test('updatedAt increases when the clock goes back', async () => {
-    const {app, library, services} = await createStudio();
+    const {app, library, services} = await createFixture();
     advanceHours({services}, -48);
     const edited = await app.materials.updateMaterial({
       id: library.wax.id,
@@ -90,15 +90,15 @@ describe('materials', () => {
 
 describe('recipes', () => {
   test('a third recipe is refused on the free tier', async () => {
-    const studio = await createStudio({isPaidTier: false});
-    await addRecipe(studio, studio.library, {name: 'Second'});
+    const fixture = await createFixture({isPaidTier: false});
+    await addRecipe(fixture, fixture.library, {name: 'Second'});
     await expect(
-      addRecipe(studio, studio.library, {name: 'Third'}),
+      addRecipe(fixture, fixture.library, {name: 'Third'}),
     ).rejects.toMatchObject({code: 'limitReached'});
   });
 
   test('item ids survive an edit', async () => {
-    const {app, recipe} = await createStudio();
+    const {app, recipe} = await createFixture();
     const {items} = await app.recipes.getRecipe(recipe.id);
     const edited = await app.recipes.updateRecipe({
       id: recipe.id,
@@ -108,7 +108,7 @@ describe('recipes', () => {
   });
 
   test('a save gives the recipe and all its items one updatedAt', async () => {
-    const {app, recipe} = await createStudio();
+    const {app, recipe} = await createFixture();
     const {updatedAt} = await app.recipes.updateRecipe({
       id: recipe.id,
       changes: {name: 'Renamed'},
@@ -120,10 +120,10 @@ describe('recipes', () => {
   });
 
   test('paid values survive a free-tier edit', async () => {
-    const studio = await createStudio();
-    await expireSubscription(studio);
-    const edited = await studio.app.recipes.updateRecipe({
-      id: studio.recipe.id,
+    const fixture = await createFixture();
+    await expireSubscription(fixture);
+    const edited = await fixture.app.recipes.updateRecipe({
+      id: fixture.recipe.id,
       changes: {name: 'Renamed', laborMinutes: '0'},
     });
     expect(edited).toMatchObject({name: 'Renamed', laborMinutes: '60'});
@@ -132,9 +132,9 @@ describe('recipes', () => {
   test.each([0, 1, 2, 3])(
     'a failure at statement %i of a save changes no row',
     async failingIndex => {
-      const studio = await createStudio();
-      const {database} = studio.services;
-      const rows = await readAllRows(studio);
+      const fixture = await createFixture();
+      const {database} = fixture.services;
+      const rows = await readAllRows(fixture);
       const {executeBatch} = database;
       database.executeBatch = statements =>
         executeBatch(
@@ -144,12 +144,12 @@ describe('recipes', () => {
         );
       const changes = {
         name: 'Renamed',
-        items: [createItemFields(studio.library.wick, '2')],
+        items: [createItemFields(fixture.library.wick, '2')],
       };
       await expect(
-        studio.app.recipes.updateRecipe({id: studio.recipe.id, changes}),
+        fixture.app.recipes.updateRecipe({id: fixture.recipe.id, changes}),
       ).rejects.toThrow();
-      expect(await readAllRows(studio)).toEqual(rows);
+      expect(await readAllRows(fixture)).toEqual(rows);
     },
   );
 });

@@ -3,50 +3,55 @@ import {
   addBatch,
   addBurnTest,
   addPhoto,
-  createStudio,
+  createFixture,
 } from '../helpers/testDevice';
 
-async function createStudioWithTestPhoto() {
-  const studio = await createStudio();
-  const batch = await addBatch(studio);
-  const photoUri = await addPhoto(studio);
-  const burnTest = await addBurnTest(studio, batch, {photoUri});
-  await syncDevice(studio);
-  return {...studio, batch, burnTest, photoUri};
+async function createFixtureWithTestPhoto() {
+  const fixture = await createFixture();
+  const batch = await addBatch(fixture);
+  const photoUri = await addPhoto(fixture);
+  const burnTest = await addBurnTest(fixture, batch, {photoUri});
+  await syncDevice(fixture);
+  return {...fixture, batch, burnTest, photoUri};
 }
 
 /** Runs maintenance now, and again with a sync after `dayCount` days. */
-async function maintainOverDays(studio, dayCount) {
-  await studio.app.photos.maintainPhotos();
-  studio.services.clock.advanceDays(dayCount);
-  await studio.app.photos.maintainPhotos();
-  await syncDevice(studio);
+async function maintainOverDays(fixture, dayCount) {
+  await fixture.app.photos.maintainPhotos();
+  fixture.services.clock.advanceDays(dayCount);
+  await fixture.app.photos.maintainPhotos();
+  await syncDevice(fixture);
 }
 
-async function locatePhoto(studio) {
+async function locatePhoto(fixture) {
   return {
-    hasFile: await studio.app.photoFiles.hasFile(studio.photoUri),
-    hasAsset: studio.photoUri in getCloudContainer(studio).assets,
+    hasFile: await fixture.app.photoFiles.hasFile(fixture.photoUri),
+    hasAsset: fixture.photoUri in getCloudContainer(fixture).assets,
   };
 }
 
-test('a photo is resized to 1600 px and stored by a relative name', async () => {
-  const studio = await createStudio();
-  const resizeImage = jest.spyOn(studio.services.imageResizer, 'resizeImage');
-  const photoUri = await addPhoto(studio);
+test('a photo is resized to 1600 px', async () => {
+  const fixture = await createFixture();
+  const resizeImage = jest.spyOn(fixture.services.imageResizer, 'resizeImage');
+  await addPhoto(fixture);
   expect(resizeImage).toHaveBeenCalledWith(
     'file:///picked.heic',
     expect.objectContaining({maxDimension: 1600}),
   );
-  expect(Object.keys(studio.services.fileSystem.state)).toEqual([
+});
+
+test('a photo is stored by a name relative to the documents directory', async () => {
+  const fixture = await createFixture();
+  const photoUri = await addPhoto(fixture);
+  expect(Object.keys(fixture.services.fileSystem.state)).toEqual([
     `/documents/${photoUri}`,
   ]);
 });
 
 test('a referenced photo is never deleted', async () => {
-  const studio = await createStudioWithTestPhoto();
-  await maintainOverDays(studio, 400);
-  expect(await locatePhoto(studio)).toEqual({hasFile: true, hasAsset: true});
+  const fixture = await createFixtureWithTestPhoto();
+  await maintainOverDays(fixture, 400);
+  expect(await locatePhoto(fixture)).toEqual({hasFile: true, hasAsset: true});
 });
 
 test.each([
@@ -55,10 +60,10 @@ test.each([
 ])(
   '%i days after its batch is deleted, a photo is kept: %p',
   async (dayCount, isKept) => {
-    const studio = await createStudioWithTestPhoto();
-    await studio.app.batches.deleteBatch(studio.batch.id);
-    await maintainOverDays(studio, dayCount);
-    expect(await locatePhoto(studio)).toEqual({
+    const fixture = await createFixtureWithTestPhoto();
+    await fixture.app.batches.deleteBatch(fixture.batch.id);
+    await maintainOverDays(fixture, dayCount);
+    expect(await locatePhoto(fixture)).toEqual({
       hasFile: isKept,
       hasAsset: isKept,
     });
@@ -66,36 +71,36 @@ test.each([
 );
 
 test('the 30 days start again after a photo is referenced again', async () => {
-  const studio = await createStudioWithTestPhoto();
-  const {burnTests} = studio.app;
-  await burnTests.deleteBurnTest(studio.burnTest.id);
-  await maintainOverDays(studio, 20);
-  await burnTests.restoreBurnTest(studio.burnTest.id);
-  await maintainOverDays(studio, 1);
-  await burnTests.deleteBurnTest(studio.burnTest.id);
-  await maintainOverDays(studio, 20);
-  expect(await locatePhoto(studio)).toEqual({hasFile: true, hasAsset: true});
+  const fixture = await createFixtureWithTestPhoto();
+  const {burnTests} = fixture.app;
+  await burnTests.deleteBurnTest(fixture.burnTest.id);
+  await maintainOverDays(fixture, 20);
+  await burnTests.restoreBurnTest(fixture.burnTest.id);
+  await maintainOverDays(fixture, 1);
+  await burnTests.deleteBurnTest(fixture.burnTest.id);
+  await maintainOverDays(fixture, 20);
+  expect(await locatePhoto(fixture)).toEqual({hasFile: true, hasAsset: true});
 });
 
 test('photos that a backup left out are fetched again', async () => {
-  const studio = await createStudioWithTestPhoto();
-  await studio.app.photoFiles.deleteAllFiles();
-  await maintainOverDays(studio, 0);
-  expect((await locatePhoto(studio)).hasFile).toBe(true);
+  const fixture = await createFixtureWithTestPhoto();
+  await fixture.app.photoFiles.deleteAllFiles();
+  await maintainOverDays(fixture, 0);
+  expect((await locatePhoto(fixture)).hasFile).toBe(true);
 });
 
 test('the photo of a discarded form is not uploaded', async () => {
-  const studio = await createStudio();
-  await addPhoto(studio);
-  await syncDevice(studio);
-  expect(getCloudContainer(studio).assets).toEqual({});
+  const fixture = await createFixture();
+  await addPhoto(fixture);
+  await syncDevice(fixture);
+  expect(getCloudContainer(fixture).assets).toEqual({});
 });
 
 test('the photo of a burn test whose batch has not arrived is kept', async () => {
-  const studio = await createStudioWithTestPhoto();
+  const fixture = await createFixtureWithTestPhoto();
   // Moves the cursor past the batch, so that deleting its row leaves it absent.
-  await syncDevice(studio);
-  await studio.services.database.executeBatch([{sql: 'DELETE FROM batches'}]);
-  await maintainOverDays(studio, 31);
-  expect(await locatePhoto(studio)).toEqual({hasFile: true, hasAsset: true});
+  await syncDevice(fixture);
+  await fixture.services.database.executeBatch([{sql: 'DELETE FROM batches'}]);
+  await maintainOverDays(fixture, 31);
+  expect(await locatePhoto(fixture)).toEqual({hasFile: true, hasAsset: true});
 });

@@ -10,18 +10,20 @@ import {
 import {readAllRows} from '../helpers/syncHelpers';
 import {
   addBatch,
-  createStudio,
+  createFixture,
   listScheduled,
   startApplication,
   TODAY,
 } from '../helpers/testDevice';
 
-const createAllowedStudio = () =>
-  createStudio({state: {notifications: {permission: 'granted'}}});
-const addRemindedBatch = (studio, cureDate, overrides) =>
-  addBatch(studio, {cureDate, hasCureReminder: true, ...overrides});
-const listTimes = studio =>
-  listScheduled(studio).map(({timestamp}) => new Date(timestamp).toISOString());
+const createAllowedFixture = () =>
+  createFixture({state: {notifications: {permission: 'granted'}}});
+const addRemindedBatch = (fixture, cureDate, overrides) =>
+  addBatch(fixture, {cureDate, hasCureReminder: true, ...overrides});
+const listTimes = fixture =>
+  listScheduled(fixture).map(({timestamp}) =>
+    new Date(timestamp).toISOString(),
+  );
 
 // Each zone has the first day of a new UTC offset, and 09:00 on that day in UTC.
 describe.each([
@@ -33,9 +35,9 @@ describe.each([
   beforeEach(() => setTimeZone(timeZone));
 
   test('a reminder across a daylight saving change is at 09:00 local time', async () => {
-    const studio = await createAllowedStudio();
-    await addRemindedBatch(studio, transitionDate);
-    expect(listTimes(studio)).toEqual([expectedTime]);
+    const fixture = await createAllowedFixture();
+    await addRemindedBatch(fixture, transitionDate);
+    expect(listTimes(fixture)).toEqual([expectedTime]);
   });
 
   test('day arithmetic ignores a daylight saving change', () => {
@@ -59,10 +61,10 @@ describe.each([
   ])(
     'at %s, a reminder for today schedules %i',
     async (time, expectedCount) => {
-      const studio = await createAllowedStudio();
-      studio.services.clock.setTime(new Date(`${TODAY}T${time}:00`));
-      await addRemindedBatch(studio, TODAY);
-      expect(listScheduled(studio)).toHaveLength(expectedCount);
+      const fixture = await createAllowedFixture();
+      fixture.services.clock.setTime(new Date(`${TODAY}T${time}:00`));
+      await addRemindedBatch(fixture, TODAY);
+      expect(listScheduled(fixture)).toHaveLength(expectedCount);
     },
   );
 });
@@ -71,39 +73,39 @@ describe('reconciling', () => {
   beforeEach(() => setTimeZone('UTC'));
 
   test('moves a reminder to 09:00 in a new time zone', async () => {
-    const studio = await createAllowedStudio();
-    await addRemindedBatch(studio, '2027-01-20');
+    const fixture = await createAllowedFixture();
+    await addRemindedBatch(fixture, '2027-01-20');
     setTimeZone('Asia/Tokyo');
-    await studio.app.reminders.reconcileReminders();
-    expect(listTimes(studio)).toEqual(['2027-01-20T00:00:00.000Z']);
+    await fixture.app.reminders.reconcileReminders();
+    expect(listTimes(fixture)).toEqual(['2027-01-20T00:00:00.000Z']);
   });
 
   test('moves a reminder when its date changes', async () => {
-    const studio = await createAllowedStudio();
-    const {id} = await addRemindedBatch(studio, '2027-01-20');
-    await studio.app.batches.updateBatch({
+    const fixture = await createAllowedFixture();
+    const {id} = await addRemindedBatch(fixture, '2027-01-20');
+    await fixture.app.batches.updateBatch({
       id,
       changes: {cureDate: '2027-01-22'},
     });
-    expect(listTimes(studio)).toEqual(['2027-01-22T09:00:00.000Z']);
+    expect(listTimes(fixture)).toEqual(['2027-01-22T09:00:00.000Z']);
   });
 
   test('cancels the reminders of a complete batch', async () => {
-    const studio = await createAllowedStudio();
-    const {id} = await addRemindedBatch(studio, '2027-01-20', {
+    const fixture = await createAllowedFixture();
+    const {id} = await addRemindedBatch(fixture, '2027-01-20', {
       hasTestReminder: true,
     });
-    expect(listScheduled(studio)).toHaveLength(2);
-    await studio.app.batches.setBatchComplete({id, isComplete: true});
-    expect(listScheduled(studio)).toEqual([]);
+    expect(listScheduled(fixture)).toHaveLength(2);
+    await fixture.app.batches.setBatchComplete({id, isComplete: true});
+    expect(listScheduled(fixture)).toEqual([]);
   });
 
   test('schedules only the earliest 25', async () => {
-    const studio = await createAllowedStudio();
+    const fixture = await createAllowedFixture();
     for (let dayCount = 30; dayCount > 0; dayCount--) {
-      await addRemindedBatch(studio, addCalendarDays(TODAY, dayCount));
+      await addRemindedBatch(fixture, addCalendarDays(TODAY, dayCount));
     }
-    const times = listTimes(studio).sort();
+    const times = listTimes(fixture).sort();
     expect([times.length, times.at(-1)]).toEqual([
       25,
       '2027-02-05T09:00:00.000Z',
@@ -111,24 +113,24 @@ describe('reconciling', () => {
   });
 
   test('schedules listed reminders again after a launch', async () => {
-    const studio = await createAllowedStudio();
-    await addRemindedBatch(studio, '2027-01-20');
+    const fixture = await createAllowedFixture();
+    await addRemindedBatch(fixture, '2027-01-20');
     const scheduleNotification = jest.spyOn(
-      studio.services.notifications,
+      fixture.services.notifications,
       'scheduleNotification',
     );
-    const {reminders} = await startApplication(studio.services);
+    const {reminders} = await startApplication(fixture.services);
     await reminders.reconcileReminders();
     await reminders.reconcileReminders();
     expect(scheduleNotification).toHaveBeenCalledTimes(1);
   });
 
   test('writes no batch', async () => {
-    const studio = await createAllowedStudio();
-    await addRemindedBatch(studio, '2027-01-20');
-    const rows = await readAllRows(studio);
-    studio.services.clock.advanceDays(30);
-    await studio.app.reminders.reconcileReminders();
-    expect(await readAllRows(studio)).toEqual(rows);
+    const fixture = await createAllowedFixture();
+    await addRemindedBatch(fixture, '2027-01-20');
+    const rows = await readAllRows(fixture);
+    fixture.services.clock.advanceDays(30);
+    await fixture.app.reminders.reconcileReminders();
+    expect(await readAllRows(fixture)).toEqual(rows);
   });
 });

@@ -34,7 +34,7 @@ function MarginBar({marginPct, targetPct, color}) {
   );
 }
 
-function Verdict({batch, formatter}) {
+function TargetStatus({batch, formatter}) {
   const {isBelowTarget, shortfallPoints, marginPct} = batch.actuals;
   if (batch.actualYield === 0) {
     return <Badge tone="red" label="No candles came out" />;
@@ -47,12 +47,13 @@ function Verdict({batch, formatter}) {
       />
     );
   }
-  const verdict = Number(shortfallPoints) < 0 ? 'Above target' : 'On target';
+  const statusLabel =
+    Number(shortfallPoints) < 0 ? 'Above target' : 'On target';
   return (
     <Caption>
       {marginPct === null
         ? 'No price, so no margin'
-        : `${verdict} · ${formatter.formatExactPercent(batch.targetMarginPct)}`}
+        : `${statusLabel} · ${formatter.formatExactPercent(batch.targetMarginPct)}`}
     </Caption>
   );
 }
@@ -81,7 +82,7 @@ export const InsightRow = memo(function InsightRow({batch}) {
           targetPct={batch.targetMarginPct}
           color={color}
         />
-        <Verdict batch={batch} formatter={formatter} />
+        <TargetStatus batch={batch} formatter={formatter} />
       </View>
     </Touchable>
   );

@@ -4,7 +4,7 @@ import {Dropdown} from 'react-native-paper-dropdown';
 import {useField} from '../../hooks/useForm';
 import {MenuItem, useMenuStyle} from '../layout/HeaderMenu';
 import {Touchable} from '../layout/Touchable';
-import {ChoiceFace, FieldMessage} from './FieldFrame';
+import {SelectionBox, FieldMessage} from './FieldFrame';
 
 const MAX_MENU_HEIGHT = 300;
 
@@ -17,7 +17,7 @@ function DropdownTouchable(props) {
 
 function DropdownInput({label, selectedLabel, placeholder, disabled, error}) {
   return (
-    <ChoiceFace
+    <SelectionBox
       label={label}
       text={selectedLabel ?? placeholder}
       isDisabled={disabled}

@@ -46,8 +46,8 @@ export function FieldFrame({
   );
 }
 
-/** The face of a field whose value is chosen and not typed. */
-export function ChoiceFace({
+/** Displays the value of a field that is selected instead of typed. */
+export function SelectionBox({
   text,
   placeholder,
   icon = 'menu-down',

@@ -1,7 +1,7 @@
 import {Keyboard, View} from 'react-native';
 import {useField} from '../../hooks/useForm';
 import {Touchable} from '../layout/Touchable';
-import {ChoiceFace, FieldMessage} from './FieldFrame';
+import {SelectionBox, FieldMessage} from './FieldFrame';
 
 /** A field that opens a picker. `error` replaces the form's own error for `name`. */
 export function PickerField({
@@ -24,7 +24,7 @@ export function PickerField({
           Keyboard.dismiss();
           onPress();
         }}>
-        <ChoiceFace
+        <SelectionBox
           label={label}
           text={text}
           placeholder={placeholder}

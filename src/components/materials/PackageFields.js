@@ -40,9 +40,9 @@ export function PackageFields({categories}) {
 
   /** The unit follows the category until the maker has chosen one or typed a quantity in it. */
   function changeCategory(category) {
-    const isUnitSettled = isUnitChosenRef.current || values.packageQty !== '';
+    const isUnitFixed = isUnitChosenRef.current || values.packageQty !== '';
     const canKeepUnit =
-      isUnitSettled && listUnitsForCategory(category).includes(values.unit);
+      isUnitFixed && listUnitsForCategory(category).includes(values.unit);
     setValues({
       ...values,
       category,

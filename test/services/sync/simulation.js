@@ -12,7 +12,7 @@ import {
 } from '../../helpers/syncHelpers';
 import {
   addBatch,
-  createStudio,
+  createFixture,
   startApplication,
 } from '../../helpers/testDevice';
 import {EDITS} from './simulationEdits';
@@ -58,9 +58,9 @@ function removePendingMarker({isPending, ...row}) {
 }
 
 /** Records every version that a maker wrote, as the oracle for the final state. */
-async function applyEdit(world, device, {editName, choice}) {
+async function applyEdit(simulation, device, {editName, choice}) {
   const rowsBefore = await readAllRows(device);
-  await EDITS[editName](device, choice, world.library).catch(error => {
+  await EDITS[editName](device, choice, simulation.library).catch(error => {
     // A refusal, such as a duplicate name, is a valid outcome.
     if (!(error instanceof AppError)) {
       throw error;
@@ -69,7 +69,7 @@ async function applyEdit(world, device, {editName, choice}) {
   for (const [key, row] of Object.entries(await readAllRows(device))) {
     if (row.writeId !== rowsBefore[key]?.writeId) {
       expect(row.updatedAt > (rowsBefore[key]?.updatedAt ?? '')).toBe(true);
-      (world.writes[key] ??= []).push(removePendingMarker(row));
+      (simulation.writes[key] ??= []).push(removePendingMarker(row));
     }
   }
 }
@@ -82,7 +82,7 @@ function failNextCommit({services: {database}}) {
   };
 }
 
-async function syncWithFaults(world, device, step) {
+async function syncWithFaults(simulation, device, step) {
   const {syncTransport, database} = device.services;
   const [originalTransport, originalDatabase] = [
     {...syncTransport},
@@ -107,9 +107,13 @@ async function syncWithFaults(world, device, step) {
     } else if (outcome === 'failCommit') {
       failNextCommit(device);
     } else if (outcome === 'editDuring') {
-      await applyEdit(world, device, step).catch(error => (editError = error));
+      await applyEdit(simulation, device, step).catch(
+        error => (editError = error),
+      );
     } else if (outcome === 'peerSyncDuring') {
-      await syncDevice(world.devices[(step.deviceIndex + 1) % DEVICE_COUNT]);
+      await syncDevice(
+        simulation.devices[(step.deviceIndex + 1) % DEVICE_COUNT],
+      );
     }
     return result;
   }
@@ -126,11 +130,11 @@ async function syncWithFaults(world, device, step) {
 const STEPS = {
   edit: applyEdit,
   sync: syncWithFaults,
-  skewClock: (world, device, {choice}) =>
+  skewClock: (simulation, device, {choice}) =>
     advanceHours(device, (choice % 97) - 48),
-  toggleNetwork: (world, {services: {connectivity}}) =>
+  toggleNetwork: (simulation, {services: {connectivity}}) =>
     connectivity.setAirplaneMode(!connectivity.state.isAirplaneMode),
-  restart: async (world, device) =>
+  restart: async (simulation, device) =>
     Object.assign(device, {app: await startApplication(device.services)}),
 };
 
@@ -151,20 +155,20 @@ async function assertRecipesAreWhole({writes}, {app}) {
   }
 }
 
-async function createWorld() {
+async function createSimulation() {
   // Tiny pages split a recipe from its items.
   const cloud = createFakeCloud({clock: createFakeClock(), pageSize: 3});
-  const studio = await createStudio({cloud});
-  await addBatch(studio);
+  const fixture = await createFixture({cloud});
+  await addBatch(fixture);
   const devices = [
-    studio,
-    await createPeerDevice(studio),
-    await createPeerDevice(studio),
+    fixture,
+    await createPeerDevice(fixture),
+    await createPeerDevice(fixture),
   ];
-  const rows = Object.entries(await readAllRows(studio));
+  const rows = Object.entries(await readAllRows(fixture));
   return {
     devices,
-    library: studio.library,
+    library: fixture.library,
     writes: Object.fromEntries(
       rows.map(([key, row]) => [key, [removePendingMarker(row)]]),
     ),
@@ -180,23 +184,29 @@ function findLastWrite(versions) {
 
 /** Plays the steps of `seed`, then syncs without faults. Returns the devices and the rows they must hold. */
 export async function runSimulation(seed) {
-  const world = await createWorld();
+  const simulation = await createSimulation();
   for (const step of fc.sample(STEP_ARBITRARY, {
     seed,
     numRuns: STEP_COUNT,
     unbiased: true,
   })) {
-    const device = world.devices[step.deviceIndex];
-    await STEPS[step.kind](world, device, step);
-    await assertRecipesAreWhole(world, device);
+    const device = simulation.devices[step.deviceIndex];
+    await STEPS[step.kind](simulation, device, step);
+    await assertRecipesAreWhole(simulation, device);
   }
-  world.devices.forEach(({services}) =>
+  simulation.devices.forEach(({services}) =>
     services.connectivity.setAirplaneMode(false),
   );
-  await syncInOrder(...world.devices, ...world.devices, ...world.devices);
-  const lastWrites = Object.entries(world.writes).map(([key, versions]) => [
-    key,
-    {...findLastWrite(versions), isPending: 0},
-  ]);
-  return {devices: world.devices, expectedRows: Object.fromEntries(lastWrites)};
+  await syncInOrder(
+    ...simulation.devices,
+    ...simulation.devices,
+    ...simulation.devices,
+  );
+  const lastWrites = Object.entries(simulation.writes).map(
+    ([key, versions]) => [key, {...findLastWrite(versions), isPending: 0}],
+  );
+  return {
+    devices: simulation.devices,
+    expectedRows: Object.fromEntries(lastWrites),
+  };
 }

@@ -14,7 +14,7 @@ import {
   addBurnTest,
   addMaterial,
   addPhoto,
-  createStudio,
+  createFixture,
   createTestDevice,
   listMaterialNames,
   listScheduled,
@@ -25,10 +25,10 @@ const renameWax = ({app}, {wax}, name) =>
   app.materials.updateMaterial({id: wax.id, changes: {name}});
 
 async function createSyncedPair(peerOptions) {
-  const studio = await createStudio();
-  const peer = await createPeerDevice(studio, peerOptions);
-  await syncInOrder(studio, peer);
-  return [studio, peer];
+  const fixture = await createFixture();
+  const peer = await createPeerDevice(fixture, peerOptions);
+  await syncInOrder(fixture, peer);
+  return [fixture, peer];
 }
 
 /** Stores a newer version of a cloud record, as another client would. */
@@ -46,15 +46,19 @@ function storeRevision(device, key, changes) {
 
 describe('a new device', () => {
   async function createNewDevice() {
-    const studio = await createStudio();
-    const photoUri = await addPhoto(studio);
-    await addBurnTest(studio, await addBatch(studio, {hasCureReminder: true}), {
-      photoUri,
-    });
-    await studio.app.settings.chooseSetting({name: 'weightUnit', value: 'oz'});
-    await syncDevice(studio);
-    const cloudBefore = JSON.stringify(getCloudContainer(studio));
-    const peer = await createPeerDevice(studio, {
+    const fixture = await createFixture();
+    const photoUri = await addPhoto(fixture);
+    await addBurnTest(
+      fixture,
+      await addBatch(fixture, {hasCureReminder: true}),
+      {
+        photoUri,
+      },
+    );
+    await fixture.app.settings.chooseSetting({name: 'weightUnit', value: 'oz'});
+    await syncDevice(fixture);
+    const cloudBefore = JSON.stringify(getCloudContainer(fixture));
+    const peer = await createPeerDevice(fixture, {
       isPaidTier: false,
       state: {
         locale: {languageTag: 'de-DE'},
@@ -62,12 +66,12 @@ describe('a new device', () => {
       },
     });
     await syncDevice(peer);
-    return {studio, peer, photoUri, cloudBefore};
+    return {fixture, peer, photoUri, cloudBefore};
   }
 
   test('receives every record', async () => {
-    const {studio, peer} = await createNewDevice();
-    expect(await readAllRows(peer)).toEqual(await readAllRows(studio));
+    const {fixture, peer} = await createNewDevice();
+    expect(await readAllRows(peer)).toEqual(await readAllRows(fixture));
   });
 
   test('receives photos', async () => {
@@ -88,77 +92,77 @@ describe('a new device', () => {
   });
 
   test('overwrites nothing', async () => {
-    const {studio, cloudBefore} = await createNewDevice();
-    expect(JSON.stringify(getCloudContainer(studio))).toBe(cloudBefore);
+    const {fixture, cloudBefore} = await createNewDevice();
+    expect(JSON.stringify(getCloudContainer(fixture))).toBe(cloudBefore);
   });
 
   test('does not impose its default currency after being used offline', async () => {
-    const studio = await createStudio();
-    const peer = await createPeerDevice(studio, {
+    const fixture = await createFixture();
+    const peer = await createPeerDevice(fixture, {
       state: {locale: {languageTag: 'de-DE'}},
     });
     await addMaterial(peer, {name: 'Beeswax'});
     await peer.app.settings.chooseSetting({name: 'weightUnit', value: 'oz'});
-    await syncInOrder(studio, peer, studio);
+    await syncInOrder(fixture, peer, fixture);
     expect(
-      [studio, peer].map(({app}) => app.settings.getSettings().currency),
+      [fixture, peer].map(({app}) => app.settings.getSettings().currency),
     ).toEqual(['USD', 'USD']);
   });
 });
 
 describe('uploading', () => {
   test('one edit uploads only its record', async () => {
-    const [studio] = await createSyncedPair();
-    const push = jest.spyOn(studio.services.syncTransport, 'push');
-    await renameWax(studio, studio.library, 'Soy 464');
-    await syncDevice(studio);
+    const [fixture] = await createSyncedPair();
+    const push = jest.spyOn(fixture.services.syncTransport, 'push');
+    await renameWax(fixture, fixture.library, 'Soy 464');
+    await syncDevice(fixture);
     expect(push.mock.calls).toMatchObject([
-      [[{type: 'material', id: studio.library.wax.id}]],
+      [[{type: 'material', id: fixture.library.wax.id}]],
     ]);
   });
 
   test('an edit made during its record’s upload is uploaded too', async () => {
-    const studio = await createStudio();
-    runBeforeNextCall(studio, 'push', () =>
-      renameWax(studio, studio.library, 'Edited in flight'),
+    const fixture = await createFixture();
+    runBeforeNextCall(fixture, 'push', () =>
+      renameWax(fixture, fixture.library, 'Edited in flight'),
     );
-    await syncDevice(studio);
+    await syncDevice(fixture);
     expect(
-      getCloudContainer(studio).records[`material/${studio.library.wax.id}`]
+      getCloudContainer(fixture).records[`material/${fixture.library.wax.id}`]
         .fields.name,
     ).toBe('Edited in flight');
   });
 
   test('a lost response leaves the records pending', async () => {
-    const studio = await createStudio({
+    const fixture = await createFixture({
       state: {syncTransport: {mode: 'loseResponse'}},
     });
-    await syncDevice(studio);
-    const rows = Object.values(await readAllRows(studio));
+    await syncDevice(fixture);
+    const rows = Object.values(await readAllRows(fixture));
     expect(rows.map(row => row.isPending)).toEqual(Array(7).fill(1));
   });
 
   test('a new account receives every record and photo', async () => {
-    const studio = await createStudio();
-    await addBatch(studio, {photoUri: await addPhoto(studio)});
-    await syncDevice(studio);
-    studio.services.syncTransport.state.accountId = 'account-2';
-    await syncDevice(studio);
+    const fixture = await createFixture();
+    await addBatch(fixture, {photoUri: await addPhoto(fixture)});
+    await syncDevice(fixture);
+    fixture.services.syncTransport.state.accountId = 'account-2';
+    await syncDevice(fixture);
     const listKeys = ({records, assets}) =>
       Object.keys({...records, ...assets}).sort();
-    expect(listKeys(getCloudContainer(studio, 'account-2'))).toEqual(
-      listKeys(getCloudContainer(studio)),
+    expect(listKeys(getCloudContainer(fixture, 'account-2'))).toEqual(
+      listKeys(getCloudContainer(fixture)),
     );
   });
 });
 
 describe('conflicts', () => {
   test('the later edit wins, whichever uploads first', async () => {
-    const [studio, peer] = await createSyncedPair();
-    await renameWax(studio, studio.library, 'Earlier');
-    await renameWax(peer, studio.library, 'Later');
-    await syncInOrder(peer, studio);
-    expect(await listMaterialNames(studio)).toContain('Later');
+    const [fixture, peer] = await createSyncedPair();
+    await renameWax(fixture, fixture.library, 'Earlier');
+    await renameWax(peer, fixture.library, 'Later');
+    await syncInOrder(peer, fixture);
+    expect(await listMaterialNames(fixture)).toContain('Later');
   });
 
   test('edits with equal timestamps resolve the same way on both devices', async () => {
@@ -174,62 +178,62 @@ describe('conflicts', () => {
   });
 
   test('a later edit restores a deleted recipe with its items', async () => {
-    const [studio, peer] = await createSyncedPair();
-    await studio.app.recipes.deleteRecipe(studio.recipe.id);
+    const [fixture, peer] = await createSyncedPair();
+    await fixture.app.recipes.deleteRecipe(fixture.recipe.id);
     await peer.app.recipes.updateRecipe({
-      id: studio.recipe.id,
+      id: fixture.recipe.id,
       changes: {name: 'Kept'},
     });
-    await syncInOrder(studio, peer, studio);
+    await syncInOrder(fixture, peer, fixture);
     expect(
-      (await studio.app.recipes.getRecipe(studio.recipe.id)).items,
+      (await fixture.app.recipes.getRecipe(fixture.recipe.id)).items,
     ).toHaveLength(2);
   });
 
   test('Undo restores a recipe whose items an earlier edit overwrote meanwhile', async () => {
-    const [studio, peer] = await createSyncedPair();
-    const {id} = studio.recipe;
-    await studio.app.recipes.updateRecipe({id, changes: {items: []}});
+    const [fixture, peer] = await createSyncedPair();
+    const {id} = fixture.recipe;
+    await fixture.app.recipes.updateRecipe({id, changes: {items: []}});
     await peer.app.recipes.deleteRecipe(id);
-    await syncInOrder(studio, peer);
+    await syncInOrder(fixture, peer);
     await peer.app.recipes.restoreRecipe(id);
-    await syncInOrder(peer, studio);
-    expect((await studio.app.recipes.getRecipe(id)).items).toHaveLength(2);
+    await syncInOrder(peer, fixture);
+    expect((await fixture.app.recipes.getRecipe(id)).items).toHaveLength(2);
   });
 
   test('a later edit restores a deleted batch with a photo that had expired', async () => {
-    const [studio, peer] = await createSyncedPair();
-    const photoUri = await addPhoto(studio);
-    const {id} = await addBatch(studio, {photoUri});
-    await syncInOrder(studio, peer);
-    await studio.app.batches.deleteBatch(id);
-    await studio.app.photos.maintainPhotos();
-    studio.services.clock.advanceDays(31);
-    await studio.app.photos.maintainPhotos();
+    const [fixture, peer] = await createSyncedPair();
+    const photoUri = await addPhoto(fixture);
+    const {id} = await addBatch(fixture, {photoUri});
+    await syncInOrder(fixture, peer);
+    await fixture.app.batches.deleteBatch(id);
+    await fixture.app.photos.maintainPhotos();
+    fixture.services.clock.advanceDays(31);
+    await fixture.app.photos.maintainPhotos();
     await peer.app.batches.updateBatch({id, changes: {notes: 'Keep this one'}});
-    await syncInOrder(studio, peer, studio);
-    expect(await studio.app.photoFiles.hasFile(photoUri)).toBe(true);
+    await syncInOrder(fixture, peer, fixture);
+    expect(await fixture.app.photoFiles.hasFile(photoUri)).toBe(true);
   });
 
   test('records with a duplicate name or above the free limit are all kept', async () => {
-    const [studio, peer] = await createSyncedPair({isPaidTier: false});
-    await addMaterial(studio, {name: 'Beeswax'});
+    const [fixture, peer] = await createSyncedPair({isPaidTier: false});
+    await addMaterial(fixture, {name: 'Beeswax'});
     await addMaterial(peer, {name: 'Beeswax'});
-    await syncInOrder(studio, peer);
+    await syncInOrder(fixture, peer);
     expect(await listMaterialNames(peer)).toHaveLength(6);
   });
 });
 
 describe('pulling', () => {
   test('a recipe whose edit arrives before its items has no price', async () => {
-    const [studio] = await createSyncedPair();
-    storeRevision(studio, `recipe/${studio.recipe.id}`, {
+    const [fixture] = await createSyncedPair();
+    storeRevision(fixture, `recipe/${fixture.recipe.id}`, {
       fields: {revisionId: 'next-revision'},
     });
-    await syncDevice(studio);
+    await syncDevice(fixture);
     expect(
       calculateMaterialsPerCandle(
-        await studio.app.recipes.getRecipe(studio.recipe.id),
+        await fixture.app.recipes.getRecipe(fixture.recipe.id),
       ),
     ).toBeNull();
   });
@@ -241,10 +245,10 @@ describe('pulling', () => {
   ])(
     'a record with %s is skipped, reported without contents, and stalls nothing',
     async (_, changes) => {
-      const [studio, peer] = await createSyncedPair();
-      storeRevision(studio, `material/${studio.library.wax.id}`, changes);
-      await addMaterial(studio, {name: 'Beeswax'});
-      await syncInOrder(studio, peer);
+      const [fixture, peer] = await createSyncedPair();
+      storeRevision(fixture, `material/${fixture.library.wax.id}`, changes);
+      await addMaterial(fixture, {name: 'Beeswax'});
+      await syncInOrder(fixture, peer);
       expect(await listMaterialNames(peer)).toEqual(
         expect.arrayContaining(['Beeswax', 'Soy container wax']),
       );
@@ -255,10 +259,10 @@ describe('pulling', () => {
   );
 
   test('a photo name that leaves the photo directory is malformed', async () => {
-    const [studio, peer] = await createSyncedPair();
-    const {id} = await addBatch(studio);
-    await syncDevice(studio);
-    storeRevision(studio, `batch/${id}`, {
+    const [fixture, peer] = await createSyncedPair();
+    const {id} = await addBatch(fixture);
+    await syncDevice(fixture);
+    storeRevision(fixture, `batch/${id}`, {
       fields: {photoUri: '../Library/pourbook.db'},
     });
     await syncDevice(peer);
@@ -266,9 +270,9 @@ describe('pulling', () => {
   });
 
   test('a page whose settings cannot be stored is pulled again', async () => {
-    const [studio, peer] = await createSyncedPair();
-    await studio.app.settings.chooseSetting({name: 'currency', value: 'GBP'});
-    await syncDevice(studio);
+    const [fixture, peer] = await createSyncedPair();
+    await fixture.app.settings.chooseSetting({name: 'currency', value: 'GBP'});
+    await syncDevice(fixture);
     const setItem = jest
       .spyOn(peer.services.keyValueStore, 'setItem')
       .mockRejectedValue(new Error('ENOSPC'));
